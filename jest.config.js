@@ -14,7 +14,10 @@ const esModulePackages = [
 
 const sharedConfig = {
   roots: ['<rootDir>/src'],
-  moduleNameMapper: { '\\.css$': '<rootDir>/src/testing/emptyModule.js', '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/src/testing/emptyModule.js',
+    '^@/(.*)$': '<rootDir>/src/$1',
+  },
 };
 
 function createScreenProject(platform) {
@@ -35,7 +38,9 @@ module.exports = {
       ...sharedConfig,
       displayName: 'node',
       testMatch: ['**/*.test.ts'],
-      transform: { '\\.tsx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
+      transform: {
+        '\\.tsx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
+      },
     },
     createScreenProject('ios'),
     createScreenProject('android'),

@@ -85,6 +85,9 @@ export const badgeColors = {
 
 export const shadows = {
   card: { boxShadow: '0 2px 10px rgba(57, 51, 198, 0.06)' },
+  /** Cast downwards only, so that a row does not shade the one above it. */
+  cardRow: { boxShadow: '0 5px 5px rgba(57, 51, 198, 0.05)' },
+  raisedCard: { boxShadow: '0 16px 32px rgba(57, 51, 198, 0.14)' },
   control: { boxShadow: '0 1px 4px rgba(17, 24, 39, 0.1)' },
   brand: { boxShadow: '0 6px 16px rgba(79, 70, 229, 0.3)' },
   overlay: { boxShadow: '0 8px 20px rgba(14, 16, 32, 0.3)' },

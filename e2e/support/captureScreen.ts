@@ -1,0 +1,32 @@
+import type { Page } from '@playwright/test';
+
+const OUTPUT_DIRECTORY = 'e2e/output/screenshots';
+const VIEWPORTS = [
+  { width: 320, height: 568 },
+  { width: 390, height: 844 },
+];
+/** A resize reaches React through observers, and lists measure their rows over further frames. */
+const LAYOUT_FRAME_COUNT = 10;
+
+async function waitForLayout(page: Page): Promise<void> {
+  await page.evaluate(async (frameCount) => {
+    await document.fonts.ready;
+    for (let frame = 0; frame < frameCount; frame++) {
+      await new Promise(requestAnimationFrame);
+    }
+  }, LAYOUT_FRAME_COUNT);
+}
+
+/** Saves the screen in both themes and at both sizes, as `<name>-<theme>-<width>.png`. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await waitForLayout(page);
+      await page.screenshot({
+        path: `${OUTPUT_DIRECTORY}/${name}-${colorScheme}-${viewport.width}.png`,
+      });
+    }
+  }
+}

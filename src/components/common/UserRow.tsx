@@ -1,0 +1,48 @@
+import { clsx } from 'clsx';
+import type { JSX, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Avatar, type AvatarUser } from './Avatar';
+
+interface UserRowProps {
+  user: AvatarUser;
+  /** Defaults to the display name. */
+  title?: string;
+  subtitle: string;
+  onPress?: () => void;
+  trailing?: ReactNode;
+  /** The horizontal padding; a card's by default. */
+  className?: string;
+}
+
+export function UserRow({
+  user,
+  title = user.displayName,
+  subtitle,
+  onPress,
+  trailing,
+  className = 'px-4',
+}: UserRowProps): JSX.Element {
+  return (
+    <View className={clsx('flex-row items-center gap-2', className)}>
+      <Pressable
+        role={onPress ? 'button' : undefined}
+        aria-label={`${title}, ${subtitle}`}
+        onPress={onPress}
+        className="flex-1 flex-row items-center gap-3 py-3 active:opacity-60"
+      >
+        <Avatar user={user} />
+        <View className="flex-1">
+          <AppText weight="semibold" numberOfLines={1}>
+            {title}
+          </AppText>
+          <AppText variant="secondary" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        </View>
+      </Pressable>
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+// Hermes has no Intl.PluralRules, which i18next needs for plurals.
+import 'intl-pluralrules';
+
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // Text is rendered by React Native, never as HTML.
+  interpolation: { escapeValue: false },
+});
+
+export const t = i18next.t;
