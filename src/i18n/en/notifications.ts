@@ -1,1 +1,55 @@
-export const notifications = {} as const;
+export const notifications = {
+  title: 'Notifications',
+  markAllRead: 'Mark all read',
+  unread: 'Unread',
+  emptyTitle: 'Nothing new yet',
+  emptyMessage: 'Shared lists, moved dates, comments and new followers show up here.',
+  actorAndOthers_one: '{{actor}} and {{count}} other',
+  actorAndOthers_other: '{{actor}} and {{count}} others',
+  sentences: {
+    share: '{{actors}} shared {{list}} with you',
+    follow: '{{actors}} started following you',
+    comment: '{{actors}} commented on {{list}}: “{{excerpt}}”',
+    chat: '{{actors}} sent you a message: “{{excerpt}}”',
+    listReaction: {
+      up: '{{actors}} gave {{list}} a thumbs up',
+      down: '{{actors}} gave {{list}} a thumbs down',
+      mixed: '{{actors}} reacted to {{list}}',
+    },
+    commentReaction: {
+      up: '{{actors}} gave your comment on {{list}} a thumbs up',
+      down: '{{actors}} gave your comment on {{list}} a thumbs down',
+      mixed: '{{actors}} reacted to your comment on {{list}}',
+    },
+    deadline: {
+      moved: '{{actors}} moved the deadline of {{list}}',
+      set: '{{actors}} set a deadline for {{list}}',
+      cleared: '{{actors}} removed the deadline of {{list}}',
+    },
+    dueDate: {
+      moved: '{{actors}} moved {{task}} in {{list}}',
+      set: '{{actors}} set a due date for {{task}} in {{list}}',
+      cleared: '{{actors}} removed the due date of {{task}} in {{list}}',
+      several: '{{actors}} changed due dates in {{list}}',
+    },
+  },
+  details: {
+    dateMoved: '{{oldDate}} → {{newDate}}',
+    dateCleared: 'Was {{oldDate}}',
+    taskCount_one: '{{count, number}} task',
+    taskCount_other: '{{count, number}} tasks',
+    withOwnTaskCount: '{{tasks}} · {{count, number}} yours',
+    commentCount_one: '{{count, number}} comment',
+    commentCount_other: '{{count, number}} comments',
+    messageCount_one: '{{count, number}} message',
+    messageCount_other: '{{count, number}} messages',
+  },
+  pushTitles: {
+    share: 'List shared with you',
+    comment: 'New comment',
+    due_change: 'Date changed',
+    follow: 'New follower',
+    reaction: 'New reaction',
+    chat: 'New message',
+  },
+} as const;
