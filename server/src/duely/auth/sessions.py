@@ -1,0 +1,33 @@
+"""Session tokens. The database stores only their SHA-256 hashes."""
+
+import hashlib
+import secrets
+from uuid import UUID
+
+from sqlalchemy import bindparam, func, select
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from duely.errors import UnauthorizedError
+
+TOKEN_BYTES = 32
+
+AUTHENTICATE_SESSION = select(
+    func.authenticate_session(bindparam("token_hash")).table_valued("session_id", "user_id")
+)
+
+
+def generate_token() -> str:
+    return secrets.token_urlsafe(TOKEN_BYTES)
+
+
+def hash_token(token: str) -> bytes:
+    return hashlib.sha256(token.encode(errors="replace")).digest()
+
+
+async def authenticate_session(connection: AsyncConnection, token: str) -> tuple[UUID, UUID]:
+    """Make the token's user the subject of the policies. Return the session and user ids."""
+    result = await connection.execute(AUTHENTICATE_SESSION, {"token_hash": hash_token(token)})
+    session = result.first()
+    if session is None:
+        raise UnauthorizedError("the session token is unknown, expired or revoked")
+    return session.session_id, session.user_id
