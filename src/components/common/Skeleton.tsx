@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useEffect, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -34,8 +35,20 @@ function SkeletonRow(): JSX.Element {
   );
 }
 
+function SkeletonBubble({ index }: { index: number }): JSX.Element {
+  return (
+    <View
+      className={clsx(
+        'rounded-[20px] bg-border',
+        index % 2 === 0 ? 'h-16 w-2/3' : 'h-10 w-1/2',
+        index % 3 === 1 && 'self-end',
+      )}
+    />
+  );
+}
+
 export interface SkeletonProps {
-  variant: 'cards' | 'rows';
+  variant: 'cards' | 'rows' | 'bubbles';
   count?: number;
 }
 
@@ -56,13 +69,21 @@ export function Skeleton({ variant, count = 4 }: SkeletonProps): JSX.Element {
       aria-label={t('common.loading')}
       style={pulseStyle}
     >
-      {variant === 'cards' ? (
+      {variant === 'cards' && (
         <View className="gap-3">
           {indexes.map((index) => (
             <SkeletonCard key={index} />
           ))}
         </View>
-      ) : (
+      )}
+      {variant === 'bubbles' && (
+        <View className="gap-2">
+          {indexes.map((index) => (
+            <SkeletonBubble key={index} index={index} />
+          ))}
+        </View>
+      )}
+      {variant === 'rows' && (
         <Card className="py-1">
           {indexes.map((index) => (
             <SkeletonRow key={index} />
