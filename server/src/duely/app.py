@@ -10,22 +10,31 @@ from starlette.middleware import Middleware
 from starlette.middleware.gzip import GZipMiddleware
 
 from duely import maintenance
+from duely.account.router import router as account_router
 from duely.auth.identity import TokenVerifier
 from duely.auth.router import router as auth_router
+from duely.chat import service as chat_service
+from duely.chat.router import router as chat_router
+from duely.chat.schemas import MessageSend
+from duely.comments.router import router as comments_router
 from duely.config import Settings
 from duely.context import Resources
 from duely.contract import get_operation_id
 from duely.database import create_engine
+from duely.discover.router import router as discover_router
 from duely.error_responses import add_exception_handlers
 from duely.errors import ErrorResponse
+from duely.follows.router import router as follows_router
 from duely.health import router as health_router
 from duely.lists import events as list_events
 from duely.lists.router import router as lists_router
 from duely.lists.schemas import ListSubscription
 from duely.middleware import DeadlockRetryMiddleware, ErrorMiddleware, RequestLogMiddleware
+from duely.moderation.router import router as moderation_router
 from duely.notifications.push import PushSender, RecordingPushSender
 from duely.notifications.router import router as notifications_router
 from duely.rate_limits import RateLimiter
+from duely.reactions.router import router as reactions_router
 from duely.realtime.server import SocketRouter, create_socket_server
 from duely.tasks.router import router as tasks_router
 from duely.users.router import router as users_router
@@ -36,8 +45,15 @@ ROUTERS = (
     lists_router,
     health_router,
     notifications_router,
+    chat_router,
+    comments_router,
+    reactions_router,
+    discover_router,
+    follows_router,
     users_router,
     auth_router,
+    moderation_router,
+    account_router,
 )
 
 MIDDLEWARE = (
@@ -53,6 +69,7 @@ def create_socket_router(resources: Resources) -> SocketRouter:
     sockets = SocketRouter(resources)
     sockets.add_handler("list:join", ListSubscription, list_events.join_list)
     sockets.add_handler("list:leave", ListSubscription, list_events.leave_list)
+    sockets.add_handler("message:send", MessageSend, chat_service.send_message)
     return sockets
 
 

@@ -8,9 +8,12 @@ from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 from pydantic.json_schema import JsonSchemaMode, models_json_schema
 
+from duely.chat.schemas import ConversationDeleted, MessageAck, MessageNew, MessageRead, MessageSend
+from duely.comments.schemas import CommentChanged
 from duely.idempotency import IDEMPOTENCY_KEY_HEADER, MAX_IDEMPOTENCY_KEY_LENGTH
 from duely.lists.schemas import ListChanged, ListSubscription, MemberChanged
 from duely.notifications.schemas import NotificationNew, NotificationRead
+from duely.reactions.schemas import ReactionChanged
 from duely.realtime.schemas import ErrorAck, OkAck, SocketAuth
 from duely.schemas import ApiModel
 from duely.tasks.schemas import TaskChanged
@@ -19,11 +22,18 @@ from duely.tasks.schemas import TaskChanged
 SOCKET_PAYLOADS: list[tuple[type[ApiModel], JsonSchemaMode]] = [
     (SocketAuth, "validation"),
     (ListSubscription, "validation"),
+    (MessageSend, "validation"),
+    (MessageAck, "serialization"),
     (OkAck, "serialization"),
     (ErrorAck, "serialization"),
     (TaskChanged, "serialization"),
     (ListChanged, "serialization"),
     (MemberChanged, "serialization"),
+    (CommentChanged, "serialization"),
+    (ReactionChanged, "serialization"),
+    (MessageNew, "serialization"),
+    (MessageRead, "serialization"),
+    (ConversationDeleted, "serialization"),
     (NotificationNew, "serialization"),
     (NotificationRead, "serialization"),
 ]

@@ -1,0 +1,212 @@
+from datetime import timedelta
+
+from dev.seed.samples import SampleComment, SampleList, SampleTask
+
+PRIVATE_LISTS = [
+    SampleList(
+        "priya",
+        "Cabin weekend",
+        age=timedelta(days=6),
+        description="Two nights by the lake.",
+        deadline_in_days=17,
+        shift_days=7,
+        editors=["maya", "jonas"],
+        tasks=[
+            SampleTask("Pick a weekend", None, "maya", done=True),
+            SampleTask("Book the cabin", 3, "jonas"),
+            SampleTask("Plan the meals", 12, "priya"),
+            SampleTask("Borrow the canoe", 14, "maya"),
+            SampleTask("Make a playlist"),
+        ],
+    ),
+    SampleList(
+        "maya",
+        "Tax return",
+        age=timedelta(days=20),
+        deadline_in_days=-2,
+        tasks=[
+            SampleTask("Collect the payslips", -14, done=True),
+            SampleTask("Download bank statements", -12, done=True),
+            SampleTask("Sort the receipts", -10, done=True),
+            SampleTask("Add up donations", -8, done=True),
+            SampleTask("Work out the home office share", -6, done=True),
+            SampleTask("Fill in the form", -4, done=True),
+            SampleTask("Sign and submit"),
+        ],
+    ),
+    SampleList(
+        "maya",
+        "Weekly groceries",
+        age=timedelta(days=10),
+        editors=["jonas"],
+        tasks=[
+            SampleTask("Coffee beans", 0, "jonas"),
+            SampleTask("Lemons"),
+            SampleTask("Dish soap"),
+            *(
+                SampleTask(title, done=True)
+                for title in (
+                    "Oats",
+                    "Milk",
+                    "Eggs",
+                    "Rice",
+                    "Basil",
+                    "Feta",
+                    "Bread",
+                    "Tea",
+                    "Figs",
+                )
+            ),
+        ],
+    ),
+    SampleList(
+        "maya",
+        "Move to Lisbon",
+        age=timedelta(days=5),
+        description="Everything before the van arrives.",
+        deadline_in_days=6,
+        shift_days=3,
+        editors=["jonas", "priya"],
+        favorited_by=["maya"],
+        liked_by=["maya", "jonas"],
+        tasks=[
+            SampleTask("Cancel the internet plan", -4, "jonas"),
+            SampleTask("Book the moving van", -3, "maya"),
+            SampleTask("Pack the kitchen", 1, "priya"),
+            SampleTask("Hand back the keys", 4, "maya"),
+            SampleTask(
+                "Register the new address", 10, "jonas", notes="Bring the lease and both passports."
+            ),
+            SampleTask("Find a home for the plants"),
+            SampleTask("Sign the lease", None, "maya", done=True),
+            SampleTask("Give notice to the landlord", None, "jonas", done=True),
+            SampleTask("Book the flights", None, "maya", done=True),
+            SampleTask("Sell the bookshelf", None, "priya", done=True),
+            SampleTask("Forward the mail", done=True),
+        ],
+        comments=[
+            SampleComment(
+                "jonas",
+                "The van only fits the sofa if the legs come off.",
+                timedelta(hours=28),
+                liked_by=["maya", "priya"],
+            ),
+            SampleComment(
+                "maya",
+                "The hex key is in the kitchen drawer.",
+                timedelta(hours=27),
+                liked_by=["jonas"],
+            ),
+            SampleComment("jonas", "Found it. Who has boxes?", timedelta(hours=5)),
+            SampleComment(
+                "priya", "I have ten spare boxes", timedelta(hours=3), liked_by=["maya", "jonas"]
+            ),
+        ],
+    ),
+]
+
+PUBLIC_LISTS = [
+    SampleList(
+        "maya",
+        "Half marathon plan",
+        age=timedelta(days=15),
+        is_public=True,
+        deadline_in_days=82,
+        liked_by=["aiko", "tomas"],
+        tasks=[
+            SampleTask("Sign up for the race", -12, done=True),
+            SampleTask("Get fitted for shoes", -9, done=True),
+            SampleTask("Easy run, 5 km", 0),
+            SampleTask("Intervals, 6 \N{MULTIPLICATION SIGN} 400 m", 2),
+            *(SampleTask(f"Long run, {12 + week} km", 4 + 7 * week) for week in range(9)),
+            SampleTask("Pick up the race number", 81),
+        ],
+    ),
+    SampleList(
+        "tomas",
+        "Bike service",
+        age=timedelta(days=19),
+        is_public=True,
+        liked_by=["jonas", "aiko"],
+        tasks=[
+            SampleTask("Wash the frame", done=True),
+            SampleTask("Measure the chain"),
+            SampleTask("Replace the brake pads"),
+            SampleTask("Index the gears"),
+            SampleTask("True the wheels"),
+            SampleTask("Go for a test ride"),
+        ],
+    ),
+    SampleList(
+        "tomas",
+        "Balcony garden, year one",
+        age=timedelta(days=9),
+        is_public=True,
+        favorited_by=["maya", "priya"],
+        liked_by=["maya", "priya", "aiko"],
+        tasks=[
+            SampleTask("Track the sun for a day", done=True),
+            SampleTask("Buy pots and soil", done=True),
+            SampleTask("Sow basil and parsley", done=True),
+            SampleTask("Stake the tomatoes", done=True),
+            SampleTask("Set up drip watering"),
+        ],
+    ),
+    SampleList(
+        "jonas",
+        "Sourdough weekend",
+        age=timedelta(days=2),
+        is_public=True,
+        deadline_in_days=5,
+        liked_by=["priya", "tomas", "aiko"],
+        tasks=[
+            SampleTask("Feed the starter", 3),
+            SampleTask("Mix and fold the dough", 4),
+            SampleTask("Proof overnight", 4),
+            SampleTask("Bake with the lid on", 5),
+        ],
+    ),
+    SampleList(
+        "aiko",
+        "Launch a small podcast",
+        age=timedelta(hours=25),
+        is_public=True,
+        deadline_in_days=45,
+        favorited_by=["jonas"],
+        liked_by=["jonas", "tomas"],
+        tasks=[
+            SampleTask("Pick a format and length", 3),
+            SampleTask("Record three episodes", 21),
+            SampleTask("Design the cover", 28),
+            SampleTask("Choose a host for the feed", 35),
+            SampleTask("Publish the trailer", 38),
+            SampleTask("Tell ten friends", 45),
+        ],
+        comments=[SampleComment("tomas", "A wardrobe makes a fine studio.", timedelta(hours=20))],
+    ),
+    SampleList(
+        "tomas",
+        "A week on the Camino",
+        age=timedelta(hours=2),
+        description="Porto to Santiago along the coast.",
+        is_public=True,
+        deadline_in_days=95,
+        favorited_by=["aiko", "jonas"],
+        liked_by=["jonas", "priya", "aiko"],
+        tasks=[
+            SampleTask("Break in the boots", 53),
+            SampleTask("Order the pilgrim passport", 67),
+            SampleTask("Book the first two nights", 74),
+            SampleTask("Walk 20 km with a full pack", 81),
+            SampleTask("Buy blister plasters", 88),
+            SampleTask("Download offline maps", 93),
+            SampleTask("Choose the route", done=True),
+            SampleTask("Book the train to Porto", done=True),
+        ],
+        comments=[
+            SampleComment("aiko", "How heavy was your pack?", timedelta(minutes=90)),
+            SampleComment("tomas", "Seven kilos, with water.", timedelta(minutes=80), ["aiko"]),
+            SampleComment("jonas", "Saving this for the autumn.", timedelta(minutes=40)),
+        ],
+    ),
+]

@@ -1,0 +1,42 @@
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from duely.schemas import ApiModel, Page, ServerEvent, Timestamp
+from duely.text import TRIMMED
+from duely.users.schemas import User
+
+CommentBody = Annotated[str, Field(min_length=1, max_length=1_000), TRIMMED]
+
+
+class Comment(ApiModel):
+    id: UUID
+    list_id: UUID
+    author_id: UUID
+    author: User
+    body: str
+    created_at: Timestamp
+    up_count: int
+    down_count: int
+    my_reaction: Literal[1, -1] | None
+
+
+class CommentPage(Page[Comment]):
+    pass
+
+
+class CommentCreate(ApiModel):
+    id: UUID
+    body: CommentBody
+
+
+class CommentChanged(ServerEvent):
+    """Carries no text, because a block can hide it from a recipient: the app refetches."""
+
+    event_name = "comment:changed"
+
+    list_id: UUID
+    comment_id: UUID
+    comment_count: int
+    is_deleted: bool
