@@ -1,0 +1,15 @@
+import * as SecureStore from 'expo-secure-store';
+
+import type { TokenStorage } from './types';
+
+const TOKEN_KEY = 'sessionToken';
+// Excludes the token from backups, so that restoring one on another phone copies no session.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export function createTokenStorage(): TokenStorage {
+  return {
+    getToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
+    setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
+    deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
+  };
+}

@@ -1,0 +1,81 @@
+import { useEffect, useState } from 'react';
+
+import type { User } from '@/services/api/types';
+
+import { peopleApi } from '../queries/people';
+import {
+  selectChatMessages,
+  selectChats,
+  selectChatsStatus,
+  selectThread,
+  type ChatMessage,
+  type ChatSummary,
+} from '../selectors/chat';
+import { selectIsOnline } from '../selectors/session';
+import { fetchNewestMessages, fetchOlderMessages, syncChats } from '../thunks/chatSync';
+import { useQueryStatus, type Refetchable } from './paging';
+import { useAppDispatch, useAppSelector } from './redux';
+
+export type ChatThread = Refetchable & {
+  otherUser: User | undefined;
+  /** Oldest first. */
+  messages: ChatMessage[];
+  unreadCount: number;
+  isBlocked: boolean;
+  hasOlderMessages: boolean;
+  isFetchingOlderMessages: boolean;
+  /** Does nothing without older messages or during a fetch, so it suits `onStartReached`. */
+  fetchOlderMessages(): void;
+};
+
+export function useChats(): Refetchable & { chats: ChatSummary[] } {
+  const dispatch = useAppDispatch();
+  return {
+    refetch: () => dispatch(syncChats()),
+    chats: useAppSelector(selectChats),
+    status: useAppSelector(selectChatsStatus),
+  };
+}
+
+/** The chat with `userId`, whether or not it has a message yet. */
+export function useChatThread(userId: string): ChatThread {
+  const dispatch = useAppDispatch();
+  const isOnline = useAppSelector(selectIsOnline);
+  const thread = useAppSelector((state) => selectThread(state, userId));
+  const profileQuery = peopleApi.useGetProfileQuery(userId);
+  const profile = profileQuery.currentData;
+  const profileStatus = useQueryStatus({ ...profileQuery, data: profile });
+  const [isFetchingOlderMessages, setIsFetchingOlderMessages] = useState(false);
+
+  const conversationId = thread?.conversationId;
+  const hasSyncFailed = useAppSelector((state) => state.session.hasSyncFailed);
+  const isHistoryMissing = Boolean(conversationId) && thread?.syncedSequence === null;
+  // Runs again after a failure, when the next synchronization has cleared `hasSyncFailed`.
+  const canFetch = isOnline && !hasSyncFailed;
+  useEffect(() => {
+    if (conversationId && canFetch) void dispatch(fetchNewestMessages(userId));
+  }, [dispatch, userId, conversationId, canFetch]);
+
+  const hasOlderMessages = Boolean(thread?.olderCursor);
+  return {
+    refetch: () =>
+      Promise.all([
+        profileQuery.refetch(),
+        dispatch(syncChats()),
+        dispatch(fetchNewestMessages(userId)),
+      ]),
+    otherUser: profile ?? thread?.otherUser,
+    messages: useAppSelector((state) => selectChatMessages(state, userId)),
+    unreadCount: thread?.unreadCount ?? 0,
+    isBlocked: profile?.isBlocked ?? false,
+    status: thread ? 'ready' : profileStatus,
+    hasOlderMessages,
+    isFetchingOlderMessages: isFetchingOlderMessages || (isHistoryMissing && canFetch),
+    async fetchOlderMessages() {
+      if (!hasOlderMessages || isFetchingOlderMessages) return;
+      setIsFetchingOlderMessages(true);
+      await dispatch(fetchOlderMessages(userId));
+      setIsFetchingOlderMessages(false);
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import type { TaskChange } from '@/services/api/types';
+
+import { updateTasks } from '../listUpdates';
+import { toTasksResult, type MutationDefinition } from './definition';
+import { editTask } from './updateTask';
+
+const CHANGES = { done: false };
+
+export const uncheckTasks: MutationDefinition<{ listId: string; taskIds: string[] }> = {
+  applyToList(list, { args, updatedAt }) {
+    const taskIds = new Set(args.taskIds);
+    return updateTasks(list, (tasks) =>
+      tasks.map((task) => (taskIds.has(task.id) ? editTask(task, CHANGES, updatedAt) : task)),
+    );
+  },
+
+  send: ({ request }, { args: { listId, taskIds }, updatedAt }) =>
+    request<TaskChange>({
+      method: 'PATCH',
+      url: `/lists/${listId}/tasks`,
+      data: { ...CHANGES, taskIds, updatedAt },
+    }).then(toTasksResult),
+};

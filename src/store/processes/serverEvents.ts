@@ -1,0 +1,83 @@
+import type { ServerEventHandlers } from '@/services/realtime';
+
+import { pushReceived } from '../actions';
+import { hasVersionGap } from '../listUpdates';
+import { baseApi } from '../queries/baseApi';
+import { selectMutations } from '../selectors/queue';
+import { selectCurrentUserId } from '../selectors/session';
+import { conversationEvicted, messageReceived, messagesRead } from '../slices/chat';
+import { listCountsReceived, taskChangeReceived } from '../slices/lists';
+import { unreadNotificationCountReceived } from '../slices/session';
+import { relationshipsReceived } from '../slices/social';
+import { getLastSequence } from '../threadUpdates';
+import { syncChats } from '../thunks/chatSync';
+import { fetchList } from '../thunks/listSync';
+import { fetchUnreadNotificationCount } from '../thunks/notifications';
+import { receiveReactionTotals } from '../thunks/queryCache';
+import type { AppStore } from '../types';
+
+export function createServerEventHandlers({ dispatch, getState }: AppStore): ServerEventHandlers {
+  const { invalidateTags } = baseApi.util;
+
+  return {
+    'task:changed'(change) {
+      if (hasVersionGap(getState().lists.byId[change.listId], change)) {
+        void dispatch(fetchList(change.listId));
+      } else {
+        dispatch(taskChangeReceived(change));
+      }
+    },
+
+    // Refetches whatever the version: a favorite set on another phone does not increment it.
+    'list:changed': ({ listId }) => void dispatch(fetchList(listId)),
+
+    'member:changed': ({ listId }) => void dispatch(fetchList(listId)),
+
+    'comment:changed'({ listId, commentId, commentCount }) {
+      // The queue still adds its own comment to the count, and refetches once that is confirmed.
+      const isQueued = selectMutations(getState()).some(
+        ({ type, args }) =>
+          (type === 'createComment' || type === 'deleteComment') && args.commentId === commentId,
+      );
+      if (isQueued) return;
+      dispatch(listCountsReceived({ listId, fields: { commentCount } }));
+      dispatch(invalidateTags([{ type: 'Comments', id: listId }]));
+    },
+
+    'reaction:changed'(event) {
+      const isOwn = event.userId === selectCurrentUserId(getState());
+      dispatch(receiveReactionTotals(event, isOwn ? event.value : undefined));
+    },
+
+    'message:new'({ message }) {
+      const isOwn = message.senderId === selectCurrentUserId(getState());
+      const userId = isOwn ? message.recipientId : message.senderId;
+      const thread = getState().chat.threads[userId];
+      dispatch(messageReceived({ userId, message }));
+      if (!thread || message.sequence > getLastSequence(thread) + 1) void dispatch(syncChats());
+    },
+
+    'message:read': (event) => dispatch(messagesRead(event)),
+
+    'conversation:deleted'({ conversationId }) {
+      dispatch(conversationEvicted(conversationId));
+      dispatch(invalidateTags(['Notifications', 'Profile']));
+      void dispatch(fetchUnreadNotificationCount());
+    },
+
+    'notification:new'({ notification, shouldPush, unreadCount }) {
+      dispatch(unreadNotificationCountReceived(unreadCount));
+      dispatch(invalidateTags(['Notifications']));
+      if (notification.type === 'follow') {
+        dispatch(relationshipsReceived([{ id: notification.actor.id, isFollower: true }]));
+        dispatch(invalidateTags(['People', 'Profile']));
+      }
+      if (shouldPush) dispatch(pushReceived(notification));
+    },
+
+    'notification:read'({ unreadCount }) {
+      dispatch(unreadNotificationCountReceived(unreadCount));
+      dispatch(invalidateTags(['Notifications']));
+    },
+  };
+}
