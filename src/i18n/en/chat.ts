@@ -1,1 +1,67 @@
-export const chat = {} as const;
+export const chat = {
+  title: 'Chats',
+  newChat: 'New chat',
+  ownPreview: 'You: {{body}}',
+  draft: 'Draft:',
+  unread_one: '{{count, number}} unread message',
+  unread_other: '{{count, number}} unread messages',
+  empty: {
+    title: 'No chats yet',
+    message: 'Message anyone on Duely, one to one.',
+  },
+  search: {
+    placeholder: 'Search by handle',
+    following: 'People you follow',
+    results: 'People',
+    prompt: {
+      title: 'Who do you want to message?',
+      message: 'Search for them by handle. People you follow also show up here.',
+    },
+    noResults: {
+      title: 'Nobody found',
+      message: 'No handle starts with “{{query}}”. Check the spelling and try again.',
+    },
+  },
+  thread: {
+    placeholder: 'Message',
+    send: 'Send message',
+    openProfile: "Open {{name}}'s profile",
+    viewProfile: 'View profile',
+    block: 'Block',
+    report: 'Report',
+    unblock: 'Unblock',
+    blocked: "You blocked {{name}}, so you can't message each other.",
+    empty: {
+      title: 'Say hello to {{name}}',
+      message: 'Only the two of you can read this chat.',
+    },
+    unavailable: {
+      title: 'This chat is no longer available',
+      message: 'The other person deleted their account, and your messages went with it.',
+    },
+  },
+  message: {
+    label: '{{name}}: {{body}}',
+    menuTitle: 'Message from {{name}}',
+    ownMenuTitle: 'Your message',
+    options: 'Message options',
+    waiting: 'Waiting to send',
+    sent: '{{time}} · Sent',
+    read: '{{time}} · Read',
+    notSent: 'Not sent',
+    refused: 'Not sent. {{reason}}',
+    resend: 'Try again',
+  },
+  history: {
+    available: 'Show earlier',
+    error: "Couldn't load earlier ones. Try again",
+    offline: 'Earlier ones load when you reconnect',
+    jumpToNewest: 'Jump to newest',
+    newCount: '{{count, number}} new',
+    jumpToNew: 'Jump to newest, {{count, number}} new',
+  },
+  link: {
+    open: 'Open {{link}}',
+    failed: 'No app on this phone can open that link.',
+  },
+} as const;

@@ -1,1 +1,32 @@
-export const comments = {} as const;
+export const comments = {
+  title: 'Comments',
+  count_zero: 'Add a comment',
+  count_one: '{{count, number}} comment',
+  count_other: '{{count, number}} comments',
+  thumbCount: '{{count, number}}',
+  thumbsUp: 'Thumbs up, {{count, number}}',
+  thumbsDown: 'Thumbs down, {{count, number}}',
+  placeholder: 'Write a comment',
+  send: 'Post comment',
+  options: 'Options for the comment by {{name}}',
+  ownOptions: 'Options for your comment',
+  menuTitle: 'Comment by {{name}}',
+  ownMenuTitle: 'Your comment',
+  report: 'Report',
+  empty: {
+    title: 'No comments yet',
+    message: 'Ask a question or leave a note. Everyone who can see this list can read it.',
+  },
+  unavailable: {
+    title: 'This list is no longer available',
+    message: 'It was deleted, or you no longer have access to it.',
+  },
+  offline: {
+    title: "You're offline",
+    message: "Comments load when you reconnect. You can still write one, and it's posted then.",
+  },
+  delete: {
+    title: 'Delete your comment?',
+    message: "It's removed for everyone. This can't be undone.",
+  },
+} as const;
