@@ -20,7 +20,7 @@ export type RealtimeHandlers = {
 
 export type Realtime = {
   connect(token: string, handlers: RealtimeHandlers): void;
-  /** Connects now, without waiting for the reconnection delay. Does nothing while connected. */
+  /** Connects again after `onRejected`. */
   reconnect(): void;
   disconnect(): void;
   /** Resolves once the server has answered, and at once while disconnected. Never rejects. */
@@ -60,7 +60,7 @@ export function createRealtime(apiUrl: string): Realtime {
     },
 
     reconnect() {
-      if (socket?.disconnected) socket.disconnect().connect();
+      socket?.connect();
     },
 
     disconnect() {

@@ -18,7 +18,13 @@ export {
   usePublicListSearch,
   useUserLists,
 } from './hooks/feeds';
-export { useCopyList, useLibrary, useListEngagement, useOpenList } from './hooks/lists';
+export {
+  useCopyList,
+  useLibrary,
+  useListEngagement,
+  useListRoom,
+  useOpenList,
+} from './hooks/lists';
 export { useQueryStatus, type PagedResult } from './hooks/paging';
 export {
   useBlockedUsers,

@@ -7,8 +7,9 @@ import type { ListCopy, ListSummary } from '@/services/api/types';
 import type { List } from '../models';
 import { selectLibraryStatus, selectList, selectListStatus } from '../selectors/lists';
 import { selectIsCreationQueued } from '../selectors/queue';
-import { copyList, createUuid, openList } from '../thunks/lists';
+import { copyList, createUuid } from '../thunks/lists';
 import { fetchList, syncLists } from '../thunks/listSync';
+import { closeList, joinRoom, leaveRoom, openList } from '../thunks/openLists';
 import { retryPendingChanges } from '../thunks/queue';
 import type { Refetchable } from './paging';
 import { useAppDispatch, useAppSelector, useAppStore } from './redux';
@@ -29,7 +30,10 @@ export function useLibrary(): Refetchable {
 /** Fetches the list, and keeps it live and cached while the component is mounted. */
 export function useOpenList(listId: string): Refetchable & { list: List | undefined } {
   const { dispatch, getState } = useAppStore();
-  useEffect(() => dispatch(openList(listId)), [dispatch, listId]);
+  useEffect(() => {
+    void dispatch(openList(listId));
+    return () => dispatch(closeList(listId));
+  }, [dispatch, listId]);
   return {
     refetch: async () =>
       selectIsCreationQueued(getState(), listId)
@@ -38,6 +42,15 @@ export function useOpenList(listId: string): Refetchable & { list: List | undefi
     list: useAppSelector((state) => selectList(state, listId)),
     status: useAppSelector((state) => selectListStatus(state, listId)),
   };
+}
+
+/** Receives a feed card's events, so that it disappears when its list turns private. */
+export function useListRoom(listId: string): void {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    void dispatch(joinRoom(listId));
+    return () => dispatch(leaveRoom(listId));
+  }, [dispatch, listId]);
 }
 
 /** A feed card's star, thumbs and comment count, with queued changes applied. */

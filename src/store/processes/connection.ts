@@ -15,49 +15,48 @@ function getRetryDelayMs(): number {
 const selectIsActive = (state: RootState): boolean =>
   selectIsOnline(state) && selectIsForeground(state);
 
-/** Holds the socket of one session, and refetches whenever events may have been missed. */
-export function startConnection(
-  store: AppStore,
-  { realtime, services }: Dependencies,
-  token: string,
-): Stop {
-  const { dispatch, getState } = store;
-  let stopReconnectTimer: Stop | undefined;
+function resume({ dispatch }: AppStore): void {
+  dispatch(backoffEnded());
+  void dispatch(synchronize());
+}
 
-  function resume(): void {
-    dispatch(backoffEnded());
-    void dispatch(synchronize());
-  }
+function startSocket(store: AppStore, { realtime, services }: Dependencies, token: string): Stop {
+  let stopReconnectTimer: Stop | undefined;
 
   realtime.connect(token, {
     events: createServerEventHandlers(store),
     async onConnect() {
-      if (!selectIsOnline(getState())) void services.connectivity.checkIsOnline();
-      await Promise.all([...new Set(getState().lists.openIds)].map(realtime.joinList));
-      resume();
+      await Promise.all([...new Set(store.getState().lists.roomIds)].map(realtime.joinList));
+      resume(store);
     },
     onConnectionLost: () => void services.connectivity.checkIsOnline(),
     onRejected() {
-      // A 401 here ends the session. Any other cause, such as a database outage, passes.
-      void dispatch(fetchCurrentUser());
-      stopReconnectTimer?.();
       stopReconnectTimer = startTimer(realtime.reconnect, getRetryDelayMs());
+      // A 401 here ends the session. Any other cause, such as a database outage, passes.
+      void store.dispatch(fetchCurrentUser());
     },
   });
 
+  return combineStops(() => stopReconnectTimer?.(), realtime.disconnect);
+}
+
+/** Holds the socket of one session, and refetches whenever events may have been missed. */
+export function startConnection(store: AppStore, dependencies: Dependencies, token: string): Stop {
   return combineStops(
+    // A socket that outlived an outage can look connected for a minute, so it is replaced.
+    watch(store, selectIsOnline, (isOnline) =>
+      isOnline ? startSocket(store, dependencies, token) : undefined,
+    ),
     watch(store, selectIsActive, (isActive) => {
-      if (!isActive) return;
-      realtime.reconnect();
-      resume();
+      if (isActive) resume(store);
     }),
     watch(
       store,
       (state) => state.session.hasSyncFailed && selectIsActive(state),
       (shouldRetry) =>
-        shouldRetry ? startTimer(() => void dispatch(synchronize()), getRetryDelayMs()) : undefined,
+        shouldRetry
+          ? startTimer(() => void store.dispatch(synchronize()), getRetryDelayMs())
+          : undefined,
     ),
-    () => stopReconnectTimer?.(),
-    realtime.disconnect,
   );
 }

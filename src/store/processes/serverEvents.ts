@@ -1,7 +1,7 @@
 import type { ServerEventHandlers } from '@/services/realtime';
 
 import { pushReceived } from '../actions';
-import { hasVersionGap } from '../listUpdates';
+import { hasVersionGap, isInLibrary } from '../listUpdates';
 import { baseApi } from '../queries/baseApi';
 import { selectMutations } from '../selectors/queue';
 import { selectCurrentUserId } from '../selectors/session';
@@ -21,11 +21,11 @@ export function createServerEventHandlers({ dispatch, getState }: AppStore): Ser
 
   return {
     'task:changed'(change) {
-      if (hasVersionGap(getState().lists.byId[change.listId], change)) {
-        void dispatch(fetchList(change.listId));
-      } else {
-        dispatch(taskChangeReceived(change));
-      }
+      const { byId, openIds } = getState().lists;
+      const list = byId[change.listId];
+      const isOnlyFeedCard = list && !isInLibrary(list) && !openIds.includes(list.id);
+      if (!hasVersionGap(list, change)) dispatch(taskChangeReceived(change));
+      else if (!isOnlyFeedCard) void dispatch(fetchList(change.listId));
     },
 
     // Refetches whatever the version: a favorite set on another phone does not increment it.

@@ -21,6 +21,8 @@ export type ListsState = {
   viewedIds: string[];
   /** One entry for each mounted screen that shows a list. */
   openIds: string[];
+  /** One entry for each mounted screen or feed card that needs a list's events. */
+  roomIds: string[];
 };
 
 const initialState: ListsState = {
@@ -29,6 +31,7 @@ const initialState: ListsState = {
   libraryStatus: 'loading',
   viewedIds: [],
   openIds: [],
+  roomIds: [],
 };
 
 /** Reads past the Immer draft, which would otherwise create a proxy for each of 5,000 tasks. */
@@ -42,6 +45,11 @@ function evictList(state: ListsState, listId: string): void {
   if (state.viewedIds.includes(listId)) {
     state.viewedIds = state.viewedIds.filter((id) => id !== listId);
   }
+}
+
+function removeOnce(ids: string[], id: string): void {
+  const index = ids.indexOf(id);
+  if (index !== -1) ids.splice(index, 1);
 }
 
 function getConfirmedList(
@@ -106,8 +114,13 @@ export const listsSlice = createSlice({
       state.openIds.push(listId);
     },
     listClosed(state, { payload: listId }: PayloadAction<string>) {
-      const index = state.openIds.indexOf(listId);
-      if (index !== -1) state.openIds.splice(index, 1);
+      removeOnce(state.openIds, listId);
+    },
+    roomJoined(state, { payload: listId }: PayloadAction<string>) {
+      state.roomIds.push(listId);
+    },
+    roomLeft(state, { payload: listId }: PayloadAction<string>) {
+      removeOnce(state.roomIds, listId);
     },
     listViewed(state, { payload: listId }: PayloadAction<string>) {
       const otherIds = state.viewedIds.filter((id) => id !== listId);
@@ -142,5 +155,7 @@ export const {
   libraryStatusChanged,
   listOpened,
   listClosed,
+  roomJoined,
+  roomLeft,
   listViewed,
 } = listsSlice.actions;

@@ -1,12 +1,10 @@
 import type { ListCopy, ListDetail, User } from '@/services/api/types';
 
 import { previewDeadlineShift, type DeadlineShift } from '../deadlineShift';
-import { isInLibrary } from '../listUpdates';
 import type { ListFields } from '../mutations/createList';
 import { selectList } from '../selectors/lists';
-import { selectIsCreationQueued } from '../selectors/queue';
 import { selectCanUndoShift } from '../selectors/shifts';
-import { listClosed, listOpened, listReceived, listViewed } from '../slices/lists';
+import { listReceived } from '../slices/lists';
 import { deadlineShifted, shiftForgotten } from '../slices/shifts';
 import type { AppThunk, RootState } from '../types';
 import { attempt, type Attempt } from './fetching';
@@ -129,31 +127,5 @@ export function copyList(sourceListId: string, copy: ListCopy): AppThunk<Attempt
       if (list) dispatch(listReceived(list));
     });
     return failure ?? (copy.id in getState().lists.byId ? null : dispatch(fetchList(copy.id)));
-  };
-}
-
-/** Keeps a list live and cached while a screen shows it. Returns the function that closes it. */
-export function openList(listId: string): AppThunk<() => void> {
-  return (dispatch, getState, { realtime }) => {
-    const isOpen = (): boolean => getState().lists.openIds.includes(listId);
-
-    const wasOpen = isOpen();
-    dispatch(listOpened(listId));
-    const list = selectList(getState(), listId);
-    if (!list || !isInLibrary(list)) dispatch(listViewed(listId));
-    if (!wasOpen && !selectIsCreationQueued(getState(), listId)) {
-      // Members receive events without the room. Others fetch after the join, to miss no change.
-      const join = realtime.joinList(listId);
-      void (list?.role
-        ? dispatch(fetchList(listId))
-        : join.then(() => dispatch(fetchList(listId))));
-    }
-
-    return () => {
-      dispatch(listClosed(listId));
-      if (isOpen()) return;
-      realtime.leaveList(listId);
-      dispatch(shiftForgotten(listId));
-    };
   };
 }
