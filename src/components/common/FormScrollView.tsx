@@ -3,15 +3,21 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useContentPadding } from '@/hooks/useContentPadding';
 
-/** Leaves room for the focused field's error message above the keyboard. */
-const FOCUSED_FIELD_OFFSET = 88;
+interface FormScrollViewProps {
+  children: ReactNode;
+  /** The space kept between the focused field and the keyboard; by default, an error message's. */
+  focusedFieldOffset?: number;
+}
 
 /** Scrolls a screen's form, keeping the focused field above the keyboard. */
-export function FormScrollView({ children }: { children: ReactNode }): JSX.Element {
+export function FormScrollView({
+  children,
+  focusedFieldOffset = 88,
+}: FormScrollViewProps): JSX.Element {
   const contentPadding = useContentPadding();
   return (
     <KeyboardAwareScrollView
-      bottomOffset={FOCUSED_FIELD_OFFSET}
+      bottomOffset={focusedFieldOffset}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ ...contentPadding, flexGrow: 1, gap: 16 }}
     >

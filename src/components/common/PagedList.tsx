@@ -1,31 +1,19 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { JSX, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import type { PagedResult } from '@/store';
 import { useColors } from '@/theme/useColors';
 
-import { Button } from './Button';
 import { LoadErrorView } from './LoadErrorView';
 import { Skeleton, type SkeletonProps } from './Skeleton';
 
-/** The part of an RTK Query infinite query's result that drives the list. */
-export interface PagedQuery {
-  isFetching: boolean;
-  isError: boolean;
-  hasNextPage: boolean;
-  isFetchingNextPage: boolean;
-  isFetchNextPageError: boolean;
-  fetchNextPage: () => unknown;
-  refetch: () => Promise<unknown>;
-}
-
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'ListEmptyComponent'> {
-  query: PagedQuery;
-  /** Undefined until the first page has loaded. */
-  items: readonly Item[] | undefined;
+  query: Pick<PagedResult<unknown>, 'status' | 'refresh' | 'isFetchingNextPage' | 'fetchNextPage'>;
+  /** The query's items, or rows derived from them. */
+  items: readonly Item[];
   skeleton: SkeletonProps['variant'];
   emptyView: ReactElement;
 }
@@ -38,29 +26,14 @@ export function PagedList<Item>({
   emptyView,
   ...listProps
 }: PagedListProps<Item>): JSX.Element {
-  const { t } = useTranslation();
   const colors = useColors();
   const contentPadding = useContentPadding();
-  const refreshControl = usePullToRefresh(query.refetch);
+  const refreshControl = usePullToRefresh(query.refresh);
 
   function renderPlaceholder(): ReactElement {
-    if (items) return emptyView;
-    if (query.isError && !query.isFetching) return <LoadErrorView onRetry={query.refetch} />;
-    return <Skeleton variant={skeleton} />;
-  }
-
-  function renderFooter(): ReactElement | null {
-    if (query.isFetchingNextPage) {
-      return <ActivityIndicator color={colors.primary} className="py-5" />;
-    }
-    if (query.isFetchNextPageError) {
-      return <Button label={t('common.loadMore')} variant="plain" onPress={query.fetchNextPage} />;
-    }
-    return null;
-  }
-
-  function handleEndReached(): void {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+    if (query.status === 'ready') return emptyView;
+    if (query.status === 'loading') return <Skeleton variant={skeleton} />;
+    return <LoadErrorView isOffline={query.status === 'offline'} onRetry={query.refresh} />;
   }
 
   return (
@@ -71,10 +44,14 @@ export function PagedList<Item>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ autoscrollToTopThreshold: 0.1 }}
-      onEndReached={handleEndReached}
+      onEndReached={query.fetchNextPage}
       onEndReachedThreshold={0.5}
       ListEmptyComponent={renderPlaceholder()}
-      ListFooterComponent={renderFooter()}
+      ListFooterComponent={
+        query.isFetchingNextPage ? (
+          <ActivityIndicator color={colors.primary} className="py-5" />
+        ) : null
+      }
       {...listProps}
     />
   );

@@ -9,7 +9,6 @@ export const common = {
   delete: 'Delete',
   dismissSheet: 'Dismiss',
   loading: 'Loading',
-  loadMore: "Couldn't load more. Try again",
   moreOptions: 'More options',
   retry: 'Retry',
   save: 'Save',

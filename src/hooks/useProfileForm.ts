@@ -1,0 +1,38 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { showToast } from '@/components/common/toast';
+import { describeError } from '@/i18n/describeErrors';
+import type { ApiFailure } from '@/services/api/errors';
+import { selectCurrentUser, useAppSelector, useUpdateProfileMutation } from '@/store';
+import { profileSchema } from '@/utils/validation';
+
+export type ProfileForm = UseFormReturn<
+  z.input<typeof profileSchema>,
+  unknown,
+  z.output<typeof profileSchema>
+>;
+
+/** The form of Profile Setup and Edit Profile. `onSaved` runs once the server has the profile. */
+export function useProfileForm(onSaved: () => void): { form: ProfileForm; submit: () => void } {
+  const user = useAppSelector(selectCurrentUser);
+  const [updateProfile] = useUpdateProfileMutation();
+  const form = useForm({
+    resolver: zodResolver(profileSchema),
+    mode: 'onTouched',
+    defaultValues: { displayName: user?.displayName ?? '', handle: user?.handle ?? '' },
+  });
+
+  function showFailure(failure: ApiFailure): void {
+    const { displayName, handle } = failure.fieldErrors ?? {};
+    if (displayName) form.setError('displayName', { message: displayName });
+    if (handle) form.setError('handle', { message: handle });
+    if (!displayName && !handle) showToast({ message: describeError(failure), tone: 'error' });
+  }
+
+  const submit = form.handleSubmit((values) =>
+    updateProfile(values).unwrap().then(onSaved, showFailure),
+  );
+  return { form, submit: () => void submit() };
+}

@@ -1,0 +1,37 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { JSX } from 'react';
+
+import { SheetHost } from '@/components/common/SheetHost';
+import { EditProfileScreen } from '@/screens/account/EditProfileScreen';
+import { ProfileSetupScreen } from '@/screens/account/ProfileSetupScreen';
+import { SettingsScreen } from '@/screens/account/SettingsScreen';
+import { SignInScreen } from '@/screens/account/SignInScreen';
+import { selectSessionStatus, useAppSelector } from '@/store';
+
+import { MainTabs } from './MainTabs';
+import type { RootStackParamList } from './routes';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootStack(): JSX.Element {
+  const sessionStatus = useAppSelector(selectSessionStatus);
+
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <SheetHost>{children}</SheetHost>}
+    >
+      {sessionStatus === 'signedOut' && <Stack.Screen name="SignIn" component={SignInScreen} />}
+      {sessionStatus === 'needsProfile' && (
+        <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+      )}
+      {sessionStatus === 'signedIn' && (
+        <>
+          <Stack.Screen name="Tabs" component={MainTabs} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        </>
+      )}
+    </Stack.Navigator>
+  );
+}

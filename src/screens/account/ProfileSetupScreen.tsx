@@ -1,0 +1,57 @@
+import type { JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { AvatarPreview } from '@/components/account/AvatarPreview';
+import { ProfileFields } from '@/components/account/ProfileFields';
+import { WaveBackdrop } from '@/components/account/WaveBackdrop';
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { FormScrollView } from '@/components/common/FormScrollView';
+import { Screen } from '@/components/common/Screen';
+import { useProfileForm } from '@/hooks/useProfileForm';
+import { requestNotificationPermission, signOut, useAppDispatch } from '@/store';
+
+/** Keeps the handle's suggestions and the Continue button above the keyboard. */
+const FOCUSED_FIELD_OFFSET = 160;
+
+export function ProfileSetupScreen(): JSX.Element {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { height } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const { form, submit } = useProfileForm(() => void dispatch(requestNotificationPermission()));
+
+  return (
+    <Screen backdrop={<WaveBackdrop />}>
+      <FormScrollView focusedFieldOffset={FOCUSED_FIELD_OFFSET}>
+        <View className="grow gap-5 px-2" style={{ paddingTop: height * 0.1 }}>
+          <AvatarPreview form={form} />
+          <View className="items-center gap-1 pb-2">
+            <AppText role="heading" variant="heading" className="text-center">
+              {t('account.profile.setupTitle')}
+            </AppText>
+            <AppText variant="secondary" className="text-center">
+              {t('account.profile.setupSubtitle')}
+            </AppText>
+          </View>
+          <ProfileFields form={form} onSubmit={submit} />
+          <View className={isKeyboardVisible ? 'grow justify-start' : 'grow justify-end'}>
+            <Button
+              label={t('account.profile.continue')}
+              isLoading={form.formState.isSubmitting}
+              onPress={submit}
+            />
+            <Button
+              label={t('account.profile.switchAccount')}
+              variant="plain"
+              className="mt-2"
+              onPress={() => dispatch(signOut())}
+            />
+          </View>
+        </View>
+      </FormScrollView>
+    </Screen>
+  );
+}
