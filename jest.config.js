@@ -23,6 +23,7 @@ const sharedConfig = {
 function createScreenProject(platform) {
   return {
     ...sharedConfig,
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
     transformIgnorePatterns: [`node_modules/(?!${esModulePackages.join('|')})`],

@@ -1,4 +1,6 @@
-import type { ApiFailure } from '@/services/api/errors';
+import type { SerializedError } from '@reduxjs/toolkit';
+
+import type { ApiFailure, FailureCode } from '@/services/api/errors';
 import type { FieldErrorCode } from '@/services/api/types';
 import { TEXT_LIMITS, type TextField } from '@/utils/validation';
 
@@ -10,6 +12,7 @@ export function describeFieldError(code: string, field: TextField): string {
   return t(`errors.fields.${code as FieldErrorCode}`, TEXT_LIMITS[field]);
 }
 
-export function describeError({ code }: Pick<ApiFailure, 'code'>): string {
-  return t(`errors.failures.${code}`);
+/** A `SerializedError` is what RTK Query reports for an exception that is not the API's. */
+export function describeError(error: Pick<ApiFailure, 'code'> | SerializedError): string {
+  return t(`errors.failures.${error.code as FailureCode}`, t('errors.failures.unexpected_error'));
 }

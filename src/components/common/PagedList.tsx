@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { JSX, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { useContentPadding } from '@/hooks/useContentPadding';
@@ -7,13 +8,14 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { PagedResult } from '@/store';
 import { useColors } from '@/theme/useColors';
 
+import { Button } from './Button';
 import { LoadErrorView } from './LoadErrorView';
 import { Skeleton, type SkeletonProps } from './Skeleton';
 
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'ListEmptyComponent'> {
-  query: Pick<PagedResult<unknown>, 'status' | 'refresh' | 'isFetchingNextPage' | 'fetchNextPage'>;
+  query: Omit<PagedResult<unknown>, 'items'>;
   /** The query's items, or rows derived from them. */
-  items: readonly Item[];
+  items: readonly Item[] | undefined;
   skeleton: SkeletonProps['variant'];
   emptyView: ReactElement;
 }
@@ -26,14 +28,22 @@ export function PagedList<Item>({
   emptyView,
   ...listProps
 }: PagedListProps<Item>): JSX.Element {
+  const { t } = useTranslation();
   const colors = useColors();
   const contentPadding = useContentPadding();
-  const refreshControl = usePullToRefresh(query.refresh);
+  const refreshControl = usePullToRefresh(query.refetch);
 
   function renderPlaceholder(): ReactElement {
     if (query.status === 'ready') return emptyView;
     if (query.status === 'loading') return <Skeleton variant={skeleton} />;
-    return <LoadErrorView isOffline={query.status === 'offline'} onRetry={query.refresh} />;
+    return <LoadErrorView isOffline={query.status === 'offline'} onRetry={query.refetch} />;
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (query.isFetchingNextPage)
+      return <ActivityIndicator color={colors.primary} className="py-5" />;
+    if (!query.isFetchNextPageError) return null;
+    return <Button label={t('common.loadMore')} variant="plain" onPress={query.fetchNextPage} />;
   }
 
   return (
@@ -47,11 +57,7 @@ export function PagedList<Item>({
       onEndReached={query.fetchNextPage}
       onEndReachedThreshold={0.5}
       ListEmptyComponent={renderPlaceholder()}
-      ListFooterComponent={
-        query.isFetchingNextPage ? (
-          <ActivityIndicator color={colors.primary} className="py-5" />
-        ) : null
-      }
+      ListFooterComponent={renderFooter()}
       {...listProps}
     />
   );

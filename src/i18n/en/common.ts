@@ -9,6 +9,7 @@ export const common = {
   delete: 'Delete',
   dismissSheet: 'Dismiss',
   loading: 'Loading',
+  loadMore: "Couldn't load more. Try again",
   moreOptions: 'More options',
   retry: 'Retry',
   save: 'Save',

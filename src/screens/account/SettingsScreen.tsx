@@ -39,7 +39,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): JSX
         <AccountSettings />
         <OperatorLinkSettings />
         <AppText variant="caption" className="text-center">
-          {t('account.settings.version', { version: Constants.expoConfig?.version })}
+          {t('account.settings.version', { version: Constants.expoConfig?.version ?? '' })}
         </AppText>
       </ScrollView>
     </Screen>
