@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { JSX } from 'react';
 
+import { ListsScreen } from '@/screens/lists/ListsScreen';
+
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
@@ -9,7 +11,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function MainTabs(): JSX.Element {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      {null}
+      <Tab.Screen name="Lists" component={ListsScreen} />
     </Tab.Navigator>
   );
 }

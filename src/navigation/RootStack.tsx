@@ -6,6 +6,9 @@ import { EditProfileScreen } from '@/screens/account/EditProfileScreen';
 import { ProfileSetupScreen } from '@/screens/account/ProfileSetupScreen';
 import { SettingsScreen } from '@/screens/account/SettingsScreen';
 import { SignInScreen } from '@/screens/account/SignInScreen';
+import { AgendaScreen } from '@/screens/lists/AgendaScreen';
+import { ListFormScreen } from '@/screens/lists/ListFormScreen';
+import { SearchScreen } from '@/screens/lists/SearchScreen';
 import { selectSessionStatus, useAppSelector } from '@/store';
 
 import { MainTabs } from './MainTabs';
@@ -28,6 +31,13 @@ export function RootStack(): JSX.Element {
       {sessionStatus === 'signedIn' && (
         <>
           <Stack.Screen name="Tabs" component={MainTabs} />
+          <Stack.Screen
+            name="ListForm"
+            component={ListFormScreen}
+            options={{ animation: 'slide_from_bottom' }}
+          />
+          <Stack.Screen name="Agenda" component={AgendaScreen} />
+          <Stack.Screen name="Search" component={SearchScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         </>

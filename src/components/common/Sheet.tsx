@@ -24,7 +24,7 @@ import { useCloseSheet } from './sheetContext';
 
 const DISMISS_DRAG_DISTANCE = 80;
 
-interface SheetProps {
+export interface SheetProps {
   title: string;
   titleVariant?: 'cardTitle' | 'heading';
   subtitle?: string;

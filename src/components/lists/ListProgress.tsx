@@ -1,0 +1,27 @@
+import type { JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { ProgressBar } from '@/components/common/ProgressBar';
+
+interface ListProgressProps {
+  doneCount: number;
+  taskCount: number;
+}
+
+/** The progress bar with its done/total count. Grows to fill a row. */
+export function ListProgress({ doneCount, taskCount }: ListProgressProps): JSX.Element {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-1 flex-row items-center gap-3">
+      <ProgressBar value={doneCount} total={taskCount} />
+      <AppText variant="caption">
+        <AppText variant="caption" weight="bold" color="foreground">
+          {t('lists.card.doneCount', { count: doneCount })}
+        </AppText>
+        {t('lists.card.taskCount', { count: taskCount })}
+      </AppText>
+    </View>
+  );
+}
