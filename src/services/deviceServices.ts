@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import { createAppLifecycle } from './appLifecycle';
+import { createChunkedStorage } from './chunkedStorage';
 import { createConnectivity } from './connectivity';
 import { createFileSharing, createTextSharing } from './sharing';
 import { createTokenStorage } from './tokenStorage';
@@ -14,7 +15,7 @@ export function createDeviceServices(
   return {
     apiUrl,
     tokenStorage: createTokenStorage(),
-    keyValueStorage: AsyncStorage,
+    keyValueStorage: createChunkedStorage(AsyncStorage),
     connectivity: createConnectivity(apiUrl),
     appLifecycle: createAppLifecycle(),
     fileSharing: createFileSharing(),

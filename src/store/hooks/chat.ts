@@ -22,6 +22,10 @@ export type ChatThread = Refetchable & {
   messages: ChatMessage[];
   unreadCount: number;
   isBlocked: boolean;
+  /** The thread has not been opened before, so only its latest messages are known. */
+  isHistoryMissing: boolean;
+  /** The latest request for messages failed. */
+  hasFetchFailed: boolean;
   hasOlderMessages: boolean;
   isFetchingOlderMessages: boolean;
   /** Does nothing without older messages or during a fetch, so it suits `onStartReached`. */
@@ -46,14 +50,19 @@ export function useChatThread(userId: string): ChatThread {
   const profile = profileQuery.currentData;
   const profileStatus = useQueryStatus({ ...profileQuery, data: profile });
   const [isFetchingOlderMessages, setIsFetchingOlderMessages] = useState(false);
+  const [hasFetchFailed, setHasFetchFailed] = useState(false);
 
   const conversationId = thread?.conversationId;
   const hasSyncFailed = useAppSelector((state) => state.session.hasSyncFailed);
-  const isHistoryMissing = Boolean(conversationId) && thread?.syncedSequence === null;
+  const isHistoryMissing =
+    thread?.syncedSequence === null && (thread.messages[0]?.sequence ?? 1) > 1;
   // Runs again after a failure, when the next synchronization has cleared `hasSyncFailed`.
   const canFetch = isOnline && !hasSyncFailed;
   useEffect(() => {
-    if (conversationId && canFetch) void dispatch(fetchNewestMessages(userId));
+    if (!conversationId || !canFetch) return;
+    void dispatch(fetchNewestMessages(userId)).then((failure) =>
+      setHasFetchFailed(failure !== null),
+    );
   }, [dispatch, userId, conversationId, canFetch]);
 
   const hasOlderMessages = Boolean(thread?.olderCursor);
@@ -62,19 +71,23 @@ export function useChatThread(userId: string): ChatThread {
       Promise.all([
         profileQuery.refetch(),
         dispatch(syncChats()),
-        dispatch(fetchNewestMessages(userId)),
+        dispatch(fetchNewestMessages(userId)).then((failure) =>
+          setHasFetchFailed(failure !== null),
+        ),
       ]),
     otherUser: profile ?? thread?.otherUser,
     messages: useAppSelector((state) => selectChatMessages(state, userId)),
     unreadCount: thread?.unreadCount ?? 0,
     isBlocked: profile?.isBlocked ?? false,
     status: thread ? 'ready' : profileStatus,
+    isHistoryMissing,
+    hasFetchFailed,
     hasOlderMessages,
     isFetchingOlderMessages: isFetchingOlderMessages || (isHistoryMissing && canFetch),
     async fetchOlderMessages() {
       if (!hasOlderMessages || isFetchingOlderMessages) return;
       setIsFetchingOlderMessages(true);
-      await dispatch(fetchOlderMessages(userId));
+      setHasFetchFailed((await dispatch(fetchOlderMessages(userId))) !== null);
       setIsFetchingOlderMessages(false);
     },
   };

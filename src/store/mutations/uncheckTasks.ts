@@ -14,10 +14,14 @@ export const uncheckTasks: MutationDefinition<{ listId: string; taskIds: string[
     );
   },
 
-  send: ({ request }, { args: { listId, taskIds }, updatedAt }) =>
-    request<TaskChange>({
+  async send({ request }, { args: { listId, taskIds }, updatedAt }) {
+    const change = await request<TaskChange>({
       method: 'PATCH',
       url: `/lists/${listId}/tasks`,
       data: { ...CHANGES, taskIds, updatedAt },
-    }).then(toTasksResult),
+    });
+    // A task that is still done was ticked after this edit was made.
+    const rejectedFields = change?.tasks.some((task) => task.done) ? ['done'] : [];
+    return toTasksResult(change && { ...change, rejectedFields });
+  },
 };

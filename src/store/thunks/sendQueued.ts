@@ -21,6 +21,7 @@ import { hasMessageGap } from '../threadUpdates';
 import type { AppThunk, Dependencies, RootState } from '../types';
 import { fetchNewestMessages } from './chatSync';
 import { ignoreNotFound } from './fetching';
+import { omitUnchanged } from './lists';
 import { fetchList } from './listSync';
 import { applyToQueryCache, receiveReactionTotals } from './queryCache';
 import { expireSession } from './session';
@@ -55,6 +56,17 @@ function needsRefetch(state: RootState, result: MutationResult): boolean {
   return hasVersionGap(state.lists.byId[result.change.listId], result.change);
 }
 
+/** The 204 of a repeated request names no fields, so the refetched values have to tell. */
+function getLostFields({ lists }: RootState, mutation: Mutation, result: MutationResult): string[] {
+  if ('rejectedFields' in result) return result.rejectedFields ?? [];
+  if (mutation.type !== 'updateTask' && mutation.type !== 'updateList') return [];
+
+  const { args } = mutation;
+  const list = lists.byId[args.listId];
+  const stored = 'taskId' in args ? list?.tasks.find((task) => task.id === args.taskId) : list;
+  return Object.keys((stored && omitUnchanged<object>(stored, args.changes)) ?? {});
+}
+
 /** Fetches what the result does not tell: exact comment counts, missed messages, changed feeds. */
 function refetchAffectedData(mutation: Mutation, result: MutationResult): AppThunk {
   return (dispatch, getState) => {
@@ -75,10 +87,6 @@ function refetchAffectedData(mutation: Mutation, result: MutationResult): AppThu
 
 function confirmMutation(mutation: Mutation, result: MutationResult): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    if ('rejectedFields' in result && result.rejectedFields?.length) {
-      dispatch(noticeRaised({ type: 'editLost', mutation, fields: result.rejectedFields }));
-    }
-
     // Dequeuing before the confirmed state has the change would make it flicker off the screen.
     const listId = getListId(mutation);
     if (listId && needsRefetch(getState(), result)) {
@@ -93,6 +101,9 @@ function confirmMutation(mutation: Mutation, result: MutationResult): AppThunk<P
     }
     dispatch(mutationConfirmed({ mutation, result }));
     dispatch(refetchAffectedData(mutation, result));
+
+    const fields = getLostFields(getState(), mutation, result);
+    if (fields.length > 0) dispatch(noticeRaised({ type: 'editLost', mutation, fields }));
   };
 }
 
