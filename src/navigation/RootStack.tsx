@@ -6,7 +6,11 @@ import { EditProfileScreen } from '@/screens/account/EditProfileScreen';
 import { ProfileSetupScreen } from '@/screens/account/ProfileSetupScreen';
 import { SettingsScreen } from '@/screens/account/SettingsScreen';
 import { SignInScreen } from '@/screens/account/SignInScreen';
+import { ChatThreadScreen } from '@/screens/chat/ChatThreadScreen';
+import { NewChatScreen } from '@/screens/chat/NewChatScreen';
+import { CommentsScreen } from '@/screens/comments/CommentsScreen';
 import { AgendaScreen } from '@/screens/lists/AgendaScreen';
+import { ListDetailScreen } from '@/screens/lists/ListDetailScreen';
 import { ListFormScreen } from '@/screens/lists/ListFormScreen';
 import { SearchScreen } from '@/screens/lists/SearchScreen';
 import { selectSessionStatus, useAppSelector } from '@/store';
@@ -31,6 +35,7 @@ export function RootStack(): JSX.Element {
       {sessionStatus === 'signedIn' && (
         <>
           <Stack.Screen name="Tabs" component={MainTabs} />
+          <Stack.Screen name="ListDetail" component={ListDetailScreen} />
           <Stack.Screen
             name="ListForm"
             component={ListFormScreen}
@@ -38,6 +43,9 @@ export function RootStack(): JSX.Element {
           />
           <Stack.Screen name="Agenda" component={AgendaScreen} />
           <Stack.Screen name="Search" component={SearchScreen} />
+          <Stack.Screen name="Comments" component={CommentsScreen} />
+          <Stack.Screen name="NewChat" component={NewChatScreen} />
+          <Stack.Screen name="ChatThread" component={ChatThreadScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         </>

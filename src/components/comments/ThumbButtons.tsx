@@ -2,11 +2,11 @@ import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/common/Chip';
-import type { ReactionTotals, ReactionValue } from '@/services/api/types';
+import type { ReactionValue } from '@/services/api/types';
 import { playHaptic } from '@/utils/haptics';
 
 interface ThumbButtonsProps {
-  target: Pick<ReactionTotals, 'upCount' | 'downCount' | 'myReaction'>;
+  target: { upCount: number; downCount: number; myReaction: ReactionValue | null };
   onToggle: (thumb: ReactionValue) => void;
   size?: 'regular' | 'small';
 }

@@ -8,28 +8,25 @@ export const chat = {
   empty: {
     title: 'No chats yet',
     message: 'Message anyone on Duely, one to one.',
+    action: 'Start a chat',
   },
-  search: {
+  recipients: {
     placeholder: 'Search by handle',
-    following: 'People you follow',
-    results: 'People',
-    prompt: {
-      title: 'Who do you want to message?',
-      message: 'Search for them by handle. People you follow also show up here.',
+    following: {
+      label: 'People you follow',
+      emptyTitle: 'Who do you want to message?',
+      emptyMessage: 'Search for them by handle. People you follow also show up here.',
     },
-    noResults: {
-      title: 'Nobody found',
-      message: 'No handle starts with “{{query}}”. Check the spelling and try again.',
+    search: {
+      label: 'People',
+      emptyTitle: 'Nobody found',
+      emptyMessage: 'Check the spelling of their handle and try again.',
     },
   },
   thread: {
     placeholder: 'Message',
     send: 'Send message',
-    openProfile: "Open {{name}}'s profile",
     viewProfile: 'View profile',
-    block: 'Block',
-    report: 'Report',
-    unblock: 'Unblock',
     blocked: "You blocked {{name}}, so you can't message each other.",
     empty: {
       title: 'Say hello to {{name}}',
@@ -38,23 +35,22 @@ export const chat = {
     unavailable: {
       title: 'This chat is no longer available',
       message: 'The other person deleted their account, and your messages went with it.',
+      action: 'Go back',
     },
   },
   message: {
     label: '{{name}}: {{body}}',
     menuTitle: 'Message from {{name}}',
     ownMenuTitle: 'Your message',
-    options: 'Message options',
     waiting: 'Waiting to send',
     sent: '{{time}} · Sent',
     read: '{{time}} · Read',
     notSent: 'Not sent',
     refused: 'Not sent. {{reason}}',
-    resend: 'Try again',
   },
   history: {
-    available: 'Show earlier',
-    error: "Couldn't load earlier ones. Try again",
+    load: 'Show earlier',
+    retry: "Couldn't load earlier ones. Try again",
     offline: 'Earlier ones load when you reconnect',
     jumpToNewest: 'Jump to newest',
     newCount: '{{count, number}} new',

@@ -8,11 +8,11 @@ export const comments = {
   thumbsDown: 'Thumbs down, {{count, number}}',
   placeholder: 'Write a comment',
   send: 'Post comment',
+  label: '{{name}}, {{time}}: {{body}}',
   options: 'Options for the comment by {{name}}',
   ownOptions: 'Options for your comment',
   menuTitle: 'Comment by {{name}}',
   ownMenuTitle: 'Your comment',
-  report: 'Report',
   empty: {
     title: 'No comments yet',
     message: 'Ask a question or leave a note. Everyone who can see this list can read it.',
@@ -20,6 +20,7 @@ export const comments = {
   unavailable: {
     title: 'This list is no longer available',
     message: 'It was deleted, or you no longer have access to it.',
+    action: 'Go back',
   },
   offline: {
     title: "You're offline",
@@ -28,5 +29,6 @@ export const comments = {
   delete: {
     title: 'Delete your comment?',
     message: "It's removed for everyone. This can't be undone.",
+    confirm: 'Delete comment',
   },
 } as const;
