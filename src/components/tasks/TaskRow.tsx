@@ -8,8 +8,9 @@ import { Avatar, type AvatarUser } from '@/components/common/Avatar';
 import { Checkbox } from '@/components/common/Checkbox';
 import { Icon } from '@/components/common/Icon';
 import type { Task } from '@/services/api/types';
+import { isTaskOverdue } from '@/utils/taskView';
 
-import { getTaskCaption, isTaskOverdue, type TaskCaptionOptions } from './getTaskCaption';
+import { getTaskCaption, type TaskCaptionOptions } from './getTaskCaption';
 
 export interface TaskRowProps extends TaskCaptionOptions {
   task: Task;

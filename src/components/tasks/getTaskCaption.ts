@@ -4,6 +4,7 @@ import { formatRelativeDate, formatShortDate, formatSignedDays } from '@/i18n/fo
 import type { Task } from '@/services/api/types';
 import type { ColorName } from '@/theme/tokens';
 import type { CalendarDate } from '@/utils/dates';
+import { isTaskOverdue } from '@/utils/taskView';
 
 export interface TaskCaption {
   icon: IconName;
@@ -21,10 +22,6 @@ export interface TaskCaptionOptions {
   listTitle?: string;
   /** For a row under a heading that already gives its due date. */
   isDueDateHidden?: boolean;
-}
-
-export function isTaskOverdue(task: Task, today: CalendarDate): boolean {
-  return !task.done && task.dueDate !== null && task.dueDate < today;
 }
 
 function getDueDateCaption(

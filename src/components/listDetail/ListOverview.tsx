@@ -1,0 +1,46 @@
+import type { JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ListFeedbackBar } from '@/components/comments/ListFeedbackBar';
+import { AppText } from '@/components/common/AppText';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import type { List } from '@/store';
+
+import { ListMetadata } from './ListMetadata';
+
+/** Everything above the tasks. */
+export function ListOverview({ list }: { list: List }): JSX.Element {
+  const { t } = useTranslation();
+  const { doneCount, taskCount } = list;
+
+  return (
+    <View className="px-1 pb-3.5">
+      <ListMetadata
+        listId={list.id}
+        title={list.title}
+        description={list.description}
+        deadline={list.deadline}
+        visibility={list.visibility}
+        role={list.role}
+        members={list.members}
+        memberCount={list.memberCount}
+        isComplete={taskCount > 0 && doneCount === taskCount}
+      />
+      {taskCount > 0 && (
+        <View className="flex-row items-center gap-3 pb-2 pt-0.5">
+          <ProgressBar value={doneCount} total={taskCount} />
+          <AppText variant="caption">
+            <AppText variant="caption" weight="bold" color="foreground">
+              {t('tasks.header.progressDone', { count: doneCount })}
+            </AppText>
+            {t('tasks.header.progressTotal', { total: taskCount })}
+          </AppText>
+        </View>
+      )}
+      <View className="pt-1">
+        <ListFeedbackBar listId={list.id} />
+      </View>
+    </View>
+  );
+}

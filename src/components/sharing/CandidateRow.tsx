@@ -1,0 +1,46 @@
+import type { JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { Pill } from '@/components/common/Pill';
+import { UserRow } from '@/components/common/UserRow';
+import type { Person } from '@/services/api/types';
+
+interface CandidateRowProps {
+  person: Person;
+  isMember: boolean;
+  isListFull: boolean;
+  onAdd: (person: Person) => void;
+}
+
+/** Someone the list can be shared with. The row stays after adding, so the next one does not move. */
+export function CandidateRow({
+  person,
+  isMember,
+  isListFull,
+  onAdd,
+}: CandidateRowProps): JSX.Element {
+  const { t } = useTranslation();
+  const name = person.displayName;
+  const handle = `@${person.handle}`;
+  return (
+    <UserRow
+      user={person}
+      subtitle={person.isFollowing ? t('tasks.sharing.followingCaption', { handle }) : handle}
+      className="px-5"
+      trailing={
+        isMember ? (
+          <Pill label={t('tasks.sharing.added')} icon="check" tone="success" />
+        ) : (
+          <Button
+            label={t('tasks.sharing.add')}
+            accessibilityLabel={t('tasks.sharing.addLabel', { name })}
+            size="small"
+            isDisabled={isListFull}
+            onPress={() => onAdd(person)}
+          />
+        )
+      }
+    />
+  );
+}
