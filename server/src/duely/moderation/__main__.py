@@ -2,6 +2,7 @@
 
 import argparse
 import asyncio
+from collections.abc import Sequence
 from uuid import UUID
 
 from duely.config import DatabaseSettings, load_settings
@@ -24,13 +25,13 @@ class ModerationSettings(DatabaseSettings):
     """With Redis, open apps learn of a removal at once; without it, when they next refetch."""
 
 
-def parse_arguments() -> argparse.Namespace:
+def parse_arguments(argv: Sequence[str] | None) -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="python -m duely.moderation", description=__doc__)
     commands = parser.add_subparsers(dest="command", required=True)
     commands.add_parser("list", help="print the open reports as JSON lines, oldest first")
     for name, description in REPORT_COMMANDS.items():
         commands.add_parser(name, help=description).add_argument("report_id", type=UUID)
-    return parser.parse_args()
+    return parser.parse_args(argv)
 
 
 async def run_command(settings: ModerationSettings, arguments: argparse.Namespace) -> None:
@@ -53,8 +54,8 @@ async def run_command(settings: ModerationSettings, arguments: argparse.Namespac
         await engine.dispose()
 
 
-def main() -> None:
-    arguments = parse_arguments()
+def main(argv: Sequence[str] | None = None) -> None:
+    arguments = parse_arguments(argv)
     try:
         asyncio.run(run_command(load_settings(ModerationSettings), arguments))
     except ApiError as error:
