@@ -13,6 +13,9 @@ import { AgendaScreen } from '@/screens/lists/AgendaScreen';
 import { ListDetailScreen } from '@/screens/lists/ListDetailScreen';
 import { ListFormScreen } from '@/screens/lists/ListFormScreen';
 import { SearchScreen } from '@/screens/lists/SearchScreen';
+import { BlockedPeopleScreen } from '@/screens/people/BlockedPeopleScreen';
+import { FollowsScreen } from '@/screens/people/FollowsScreen';
+import { ProfileScreen } from '@/screens/people/ProfileScreen';
 import { selectSessionStatus, useAppSelector } from '@/store';
 
 import { MainTabs } from './MainTabs';
@@ -44,10 +47,13 @@ export function RootStack(): JSX.Element {
           <Stack.Screen name="Agenda" component={AgendaScreen} />
           <Stack.Screen name="Search" component={SearchScreen} />
           <Stack.Screen name="Comments" component={CommentsScreen} />
+          <Stack.Screen name="Profile" component={ProfileScreen} />
+          <Stack.Screen name="Follows" component={FollowsScreen} />
           <Stack.Screen name="NewChat" component={NewChatScreen} />
           <Stack.Screen name="ChatThread" component={ChatThreadScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
         </>
       )}
     </Stack.Navigator>

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { JSX, ReactElement } from 'react';
+import type { JSX, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -18,6 +18,8 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'List
   items: readonly Item[] | undefined;
   skeleton: SkeletonProps['variant'];
   emptyView: ReactElement;
+  /** Shown below the items or the empty view. */
+  footer?: ReactNode;
 }
 
 /** A virtualized list with loading, error and empty states, paging and pull to refresh. */
@@ -26,6 +28,7 @@ export function PagedList<Item>({
   items,
   skeleton,
   emptyView,
+  footer,
   ...listProps
 }: PagedListProps<Item>): JSX.Element {
   const { t } = useTranslation();
@@ -39,10 +42,10 @@ export function PagedList<Item>({
     return <LoadErrorView isOffline={query.status === 'offline'} onRetry={query.refetch} />;
   }
 
-  function renderFooter(): ReactElement | null {
+  function renderFooter(): ReactElement {
     if (query.isFetchingNextPage)
       return <ActivityIndicator color={colors.primary} className="py-5" />;
-    if (!query.isFetchNextPageError) return null;
+    if (!query.isFetchNextPageError) return <>{footer}</>;
     return <Button label={t('common.loadMore')} variant="plain" onPress={query.fetchNextPage} />;
   }
 

@@ -30,7 +30,7 @@ export const moderation = {
       comment: 'Report this comment',
       message: 'Report this message',
     },
-    subtitle: "They won't know who reported it.",
+    subtitle: 'Choose a reason. Your report is confidential.',
     reasonLabel: "What's wrong?",
     reasons: {
       spam: 'Spam or a scam',
@@ -38,7 +38,6 @@ export const moderation = {
       inappropriate: 'Inappropriate content',
       other: 'Something else',
     },
-    reasonRequired: 'Choose a reason.',
     detailsLabel: 'Details (optional)',
     submit: 'Send report',
     done: 'Report sent. Thank you.',

@@ -1,6 +1,5 @@
 export const people = {
-  handle: '@{{handle}}',
-  handleFollowsYou: '@{{handle}} · Follows you',
+  handleFollowsYou: '{{handle}} · Follows you',
   followsYou: 'Follows you',
   openProfile: "Open {{name}}'s profile",
   followButton: {
@@ -34,7 +33,7 @@ export const people = {
     morePeople: 'Show more people',
     lists: 'Public lists',
     emptyTitle: 'Nothing found',
-    emptyMessage: 'No handle or public list matches “{{query}}”.',
+    emptyMessage: 'Check the spelling, or try the first letters of a handle.',
   },
   suggestions: {
     open: 'Find people',
