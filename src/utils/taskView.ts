@@ -28,11 +28,15 @@ export interface TaskSections {
   doneTasks: Task[];
 }
 
+export function isDefaultView({ sort, filter }: TaskView): boolean {
+  return sort === DEFAULT_TASK_VIEW.sort && filter === DEFAULT_TASK_VIEW.filter;
+}
+
 export function isTaskOverdue(task: Task, today: CalendarDate): boolean {
   return !task.done && task.dueDate !== null && task.dueDate < today;
 }
 
-export function matchesFilter(task: Task, filter: TaskFilter, context: FilterContext): boolean {
+function matchesFilter(task: Task, filter: TaskFilter, context: FilterContext): boolean {
   switch (filter) {
     case 'all':
       return true;

@@ -17,6 +17,8 @@ import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { formatFullDate } from '@/i18n/formatDates';
 import type { List } from '@/store';
 
+import { ListDescription } from './ListDescription';
+
 interface ListMetadataProps extends Pick<
   List,
   'title' | 'description' | 'deadline' | 'visibility' | 'role' | 'members' | 'memberCount'
@@ -79,11 +81,7 @@ export const ListMetadata = memo(function ListMetadata({
       <AppText role="heading" variant="heading">
         {title}
       </AppText>
-      {description ? (
-        <AppText variant="secondary" className="mt-0.5">
-          {description}
-        </AppText>
-      ) : null}
+      {description ? <ListDescription text={description} /> : null}
       {role === null && owner && (
         <View className="mt-1 flex-row">
           <TextButton

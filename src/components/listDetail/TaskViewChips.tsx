@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
-import type { TaskView } from '@/utils/taskView';
+import { isDefaultView, type TaskView } from '@/utils/taskView';
 
 interface TaskViewChipsProps {
   view: TaskView;
@@ -13,12 +13,12 @@ interface TaskViewChipsProps {
 /** Shows the active sort and filter, each removable. Renders nothing for the default view. */
 export function TaskViewChips({ view, onChange }: TaskViewChipsProps): JSX.Element | null {
   const { t } = useTranslation();
-  if (view.sort === 'position' && view.filter === 'all') return null;
+  if (isDefaultView(view)) return null;
 
   const sortLabel = t('tasks.view.sortedByDueDate');
   const filterLabel = t(`tasks.view.filter.${view.filter}`);
   return (
-    <View className="flex-row flex-wrap gap-2 px-4 pb-2 pt-1">
+    <View className="flex-row flex-wrap gap-2 -mt-1 px-1 pb-3.5">
       {view.sort !== 'position' && (
         <Chip
           label={sortLabel}

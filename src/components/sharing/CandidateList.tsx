@@ -73,6 +73,7 @@ export function CandidateList({ list, query }: CandidateListProps): JSX.Element 
         <CandidateRow
           key={person.id}
           person={person}
+          showsFollowing={isSearching && person.isFollowing}
           isMember={memberIds.has(person.id)}
           isListFull={isListFull}
           onAdd={addPerson}

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Pill } from '@/components/common/Pill';
 import { UserRow } from '@/components/common/UserRow';
+import { formatHandle } from '@/components/people/formatHandle';
 import type { Person } from '@/services/api/types';
 
 interface CandidateRowProps {
   person: Person;
+  showsFollowing: boolean;
   isMember: boolean;
   isListFull: boolean;
   onAdd: (person: Person) => void;
@@ -16,17 +18,18 @@ interface CandidateRowProps {
 /** Someone the list can be shared with. The row stays after adding, so the next one does not move. */
 export function CandidateRow({
   person,
+  showsFollowing,
   isMember,
   isListFull,
   onAdd,
 }: CandidateRowProps): JSX.Element {
   const { t } = useTranslation();
   const name = person.displayName;
-  const handle = `@${person.handle}`;
+  const handle = formatHandle(person);
   return (
     <UserRow
       user={person}
-      subtitle={person.isFollowing ? t('tasks.sharing.followingCaption', { handle }) : handle}
+      subtitle={showsFollowing ? t('tasks.sharing.followingCaption', { handle }) : handle}
       className="px-5"
       trailing={
         isMember ? (

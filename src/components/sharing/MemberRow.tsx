@@ -7,6 +7,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Pill } from '@/components/common/Pill';
 import { useOpenSheet } from '@/components/common/sheetContext';
 import { UserRow } from '@/components/common/UserRow';
+import { formatHandle } from '@/components/people/formatHandle';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import type { Member } from '@/services/api/types';
 import { removeMember, selectCurrentUserId, useAppDispatch, useAppSelector } from '@/store';
@@ -24,7 +25,7 @@ export function MemberRow({ listId, member, canRemove }: MemberRowProps): JSX.El
   const openSheet = useOpenSheet();
   const isCurrentUser = useAppSelector(selectCurrentUserId) === member.id;
   const name = member.displayName;
-  const handle = `@${member.handle}`;
+  const handle = formatHandle(member);
   const isOwner = member.role === 'owner';
 
   function confirmRemoval(): void {

@@ -8,6 +8,7 @@ import { SearchField } from '@/components/common/SearchField';
 import { Sheet } from '@/components/common/Sheet';
 import { useCloseSheet } from '@/components/common/sheetContext';
 import { UserRow } from '@/components/common/UserRow';
+import { formatHandle } from '@/components/people/formatHandle';
 import type { User } from '@/services/api/types';
 import { normalizeForSearch } from '@/utils/text';
 
@@ -24,7 +25,7 @@ export function AssigneeSheet({ members, value, onChange }: AssigneeSheetProps):
   const [query, setQuery] = useState('');
   const normalizedQuery = normalizeForSearch(query.trim());
   const matchingMembers = members.filter((member) =>
-    normalizeForSearch(`${member.displayName} @${member.handle}`).includes(normalizedQuery),
+    normalizeForSearch(`${member.displayName} ${formatHandle(member)}`).includes(normalizedQuery),
   );
 
   return (
@@ -43,7 +44,7 @@ export function AssigneeSheet({ members, value, onChange }: AssigneeSheetProps):
         renderItem={({ item: member }) => (
           <UserRow
             user={member}
-            subtitle={`@${member.handle}`}
+            subtitle={formatHandle(member)}
             trailing={member.id === value && <Icon name="check" color="primary" />}
             className="px-5"
             onPress={() => {

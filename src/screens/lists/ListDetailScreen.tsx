@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
@@ -21,7 +22,7 @@ import { SyncBanner } from '@/components/sync/SyncBanner';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useOpenList } from '@/store';
-import { DEFAULT_TASK_VIEW } from '@/utils/taskView';
+import { DEFAULT_TASK_VIEW, isDefaultView } from '@/utils/taskView';
 import { MAX_TASKS_PER_LIST } from '@/utils/validation';
 
 const HIGHLIGHT_DURATION_MS = 2000;
@@ -78,7 +79,9 @@ export function ListDetailScreen({
           <>
             {isReady && list.taskCount > 0 && (
               <IconButton
-                icon="sliders"
+                icon={
+                  <Icon name="sliders" color={isDefaultView(view) ? 'foreground' : 'primary'} />
+                }
                 label={t('tasks.view.title')}
                 onPress={() => openSheet(<TaskViewSheet initialView={view} onChange={setView} />)}
               />
@@ -100,7 +103,6 @@ export function ListDetailScreen({
         )}
       </ScreenHeader>
       <SyncBanner />
-      <TaskViewChips view={view} onChange={setView} />
       <TaskList
         list={list}
         view={view}
@@ -109,7 +111,12 @@ export function ListDetailScreen({
         onScroll={(event) =>
           setIsTitleHidden(event.nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
         }
-        ListHeaderComponent={<ListOverview list={list} />}
+        ListHeaderComponent={
+          <>
+            <ListOverview list={list} />
+            <TaskViewChips view={view} onChange={setView} />
+          </>
+        }
         ListEmptyComponent={
           isReady ? (
             <NoTasksView
