@@ -4,9 +4,18 @@ import type { DeviceNotifications, Services } from '@/services/types';
 
 const TOKEN_KEY = 'duely-preview-token';
 
+/** Sends the app to the background and back, as a visit to the system settings does. */
+function simulateAppSwitch(): void {
+  Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
+  document.dispatchEvent(new Event('visibilitychange'));
+  Reflect.deleteProperty(document, 'visibilityState');
+  document.dispatchEvent(new Event('visibilitychange'));
+}
+
 /**
  * Publishes notifications as `duely:notification` window events, and takes taps from
- * `duely:notification-tap` events. `?notificationPermission=denied` simulates a refusal.
+ * `duely:notification-tap` events. `?notificationPermission=denied` simulates a refusal
+ * that lasts until the system settings are opened.
  */
 function createBrowserNotifications(): DeviceNotifications {
   const getPermission: DeviceNotifications['getPermission'] = async () =>
@@ -21,7 +30,7 @@ function createBrowserNotifications(): DeviceNotifications {
       const url = new URL(location.href);
       url.searchParams.delete('notificationPermission');
       history.replaceState(null, '', url);
-      document.dispatchEvent(new Event('visibilitychange'));
+      simulateAppSwitch();
     },
     getPushToken: async () => ({ token: 'browser-preview', platform: 'ios' }),
     show: async (notification) => {
