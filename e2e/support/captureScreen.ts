@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = 'e2e/output/screenshots';
-const VIEWPORTS = [
-  { width: 320, height: 568 },
-  { width: 390, height: 844 },
+const PHONES = [
+  { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+  { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
 ];
 /** A resize reaches React through observers, and lists measure their rows over further frames. */
 const LAYOUT_FRAME_COUNT = 10;
@@ -19,7 +19,9 @@ async function waitForLayout(page: Page): Promise<void> {
 
 /** Saves the screen in both themes and at both sizes, as `<name>-<theme>-<width>.png`. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  for (const viewport of VIEWPORTS) {
+  const devTools = await page.context().newCDPSession(page);
+  for (const { viewport, insets } of PHONES) {
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(viewport);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });

@@ -11,7 +11,7 @@ export function AvatarPreview({ form }: { form: ProfileForm }): JSX.Element {
   const user = useAppSelector(selectCurrentUser);
   const displayName = useWatch({ control: form.control, name: 'displayName' });
   return (
-    <View className="items-center">
+    <View className="items-center pt-3">
       {user && <Avatar user={{ ...user, displayName }} size={92} />}
     </View>
   );

@@ -1,6 +1,6 @@
 import { Fragment, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/common/Banner';
 import { Card } from '@/components/common/Card';
@@ -10,6 +10,7 @@ import { MenuRow } from '@/components/common/MenuRow';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { Skeleton } from '@/components/common/Skeleton';
 import { showToast } from '@/components/common/toast';
+import { Toggle } from '@/components/common/Toggle';
 import { useServices } from '@/hooks/useServices';
 import { describeError } from '@/i18n/describeErrors';
 import type { ApiFailure } from '@/services/api/errors';
@@ -24,7 +25,6 @@ import {
   useQueryStatus,
   useUpdateNotificationPrefsMutation,
 } from '@/store';
-import { useColors } from '@/theme/useColors';
 
 const prefRows: { name: keyof NotificationPrefs; icon: IconName }[] = [
   { name: 'share', icon: 'user-plus' },
@@ -71,7 +71,6 @@ function PrefSwitches({
   isDisabled: boolean;
 }): JSX.Element {
   const { t } = useTranslation();
-  const colors = useColors();
   const [updatePrefs] = useUpdateNotificationPrefsMutation();
 
   function handleChange(changes: Partial<NotificationPrefs>): void {
@@ -91,14 +90,11 @@ function PrefSwitches({
             icon={icon}
             label={t(`account.settings.prefs.${name}`)}
             trailing={
-              <Switch
-                aria-label={t(`account.settings.prefs.${name}`)}
-                value={prefs[name]}
-                disabled={isDisabled}
-                onValueChange={(isOn) => handleChange({ [name]: isOn })}
-                trackColor={{ true: colors.accent, false: colors.border }}
-                thumbColor={colors.white}
-                ios_backgroundColor={colors.border}
+              <Toggle
+                label={t(`account.settings.prefs.${name}`)}
+                isOn={prefs[name]}
+                isDisabled={isDisabled}
+                onChange={(isOn) => handleChange({ [name]: isOn })}
               />
             }
           />

@@ -72,7 +72,11 @@ export function TextField({
           }}
           {...inputProps}
         />
-        {error ? <Icon name="alert-circle" size={18} color="danger" /> : trailing}
+        {Boolean(error || trailing) && (
+          <View className="pl-2">
+            {error ? <Icon name="alert-circle" size={18} color="danger" /> : trailing}
+          </View>
+        )}
       </View>
       {(error ?? hint) !== undefined && (
         <AppText

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Avatar, type AvatarUser } from './Avatar';
+import { Icon } from './Icon';
 
 interface UserRowProps {
   user: AvatarUser;
@@ -11,7 +12,9 @@ interface UserRowProps {
   title?: string;
   subtitle: string;
   onPress?: () => void;
+  /** A control beside the row. */
   trailing?: ReactNode;
+  hasChevron?: boolean;
   /** The horizontal padding; a card's by default. */
   className?: string;
 }
@@ -22,6 +25,7 @@ export function UserRow({
   subtitle,
   onPress,
   trailing,
+  hasChevron = false,
   className = 'px-4',
 }: UserRowProps): JSX.Element {
   return (
@@ -41,6 +45,7 @@ export function UserRow({
             {subtitle}
           </AppText>
         </View>
+        {hasChevron && <Icon name="chevron-right" size={18} color="outline" />}
       </Pressable>
       {trailing}
     </View>

@@ -9,25 +9,38 @@ import { WaveBackdrop } from '@/components/account/WaveBackdrop';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { FormScrollView } from '@/components/common/FormScrollView';
+import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { useProfileForm } from '@/hooks/useProfileForm';
 import { requestNotificationPermission, signOut, useAppDispatch } from '@/store';
 
 /** Keeps the handle's suggestions and the Continue button above the keyboard. */
 const FOCUSED_FIELD_OFFSET = 160;
+const MIN_HEIGHT_FOR_AVATAR = 700;
 
 export function ProfileSetupScreen(): JSX.Element {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { height } = useWindowDimensions();
+  const isTall = height >= MIN_HEIGHT_FOR_AVATAR;
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { form, submit } = useProfileForm(() => void dispatch(requestNotificationPermission()));
 
   return (
     <Screen backdrop={<WaveBackdrop />}>
+      <View className="items-start px-3.5 py-1.5">
+        <IconButton
+          icon="chevron-left"
+          label={t('account.profile.switchAccount')}
+          onPress={() => dispatch(signOut())}
+        />
+      </View>
       <FormScrollView focusedFieldOffset={FOCUSED_FIELD_OFFSET}>
-        <View className="grow gap-5 px-2" style={{ paddingTop: height * 0.1 }}>
-          <AvatarPreview form={form} />
+        <View
+          className="grow gap-5 px-2"
+          style={isTall && { paddingTop: 24, paddingBottom: height * 0.08 }}
+        >
+          {isTall && <AvatarPreview form={form} />}
           <View className="items-center gap-1 pb-2">
             <AppText role="heading" variant="heading" className="text-center">
               {t('account.profile.setupTitle')}
@@ -42,12 +55,6 @@ export function ProfileSetupScreen(): JSX.Element {
               label={t('account.profile.continue')}
               isLoading={form.formState.isSubmitting}
               onPress={submit}
-            />
-            <Button
-              label={t('account.profile.switchAccount')}
-              variant="plain"
-              className="mt-2"
-              onPress={() => dispatch(signOut())}
             />
           </View>
         </View>

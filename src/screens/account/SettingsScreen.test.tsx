@@ -30,7 +30,7 @@ describe('notifications', () => {
     const { api } = await renderSettings();
     const commentSwitch = await screen.findByRole('switch', { name: 'Comments' });
 
-    await act(async () => fireEvent(commentSwitch, 'valueChange', false));
+    await userEvent.press(commentSwitch);
 
     expect(api.getRequests('PATCH /me/notification-prefs')[0].body).toEqual({ comment: false });
   });

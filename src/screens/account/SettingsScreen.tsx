@@ -8,7 +8,6 @@ import { NotificationSettings } from '@/components/account/NotificationSettings'
 import { OperatorLinkSettings } from '@/components/account/OperatorLinkSettings';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { Icon } from '@/components/common/Icon';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { UserRow } from '@/components/common/UserRow';
@@ -30,7 +29,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): JSX
             <UserRow
               user={user}
               subtitle={t('account.profile.editTitle')}
-              trailing={<Icon name="chevron-right" size={18} color="outline" />}
+              hasChevron
               onPress={() => navigation.navigate('EditProfile')}
             />
           </Card>
