@@ -20,7 +20,7 @@ export function BlockedBar({ user }: { user: User }): JSX.Element {
       style={{ paddingBottom: insets.bottom + 14 }}
     >
       <AppText variant="secondary" className="flex-1">
-        {t('chat.thread.blocked', { name: user.displayName })}
+        {t('chat.thread.blocked')}
       </AppText>
       <Button
         label={t('moderation.unblock.action')}

@@ -4,6 +4,9 @@ import { Composer } from '@/components/common/Composer';
 import { describeFieldError } from '@/i18n/describeErrors';
 import { getTextError } from '@/utils/validation';
 
+/** About five lines, which leaves part of the thread visible above a small phone's keyboard. */
+const INPUT_STYLE = { maxHeight: 120 };
+
 interface BodyComposerProps {
   field: 'commentBody' | 'messageBody';
   placeholder: string;
@@ -27,6 +30,7 @@ export function BodyComposer({ field, onSubmit, ...props }: BodyComposerProps): 
     <Composer
       {...props}
       submitIcon="send"
+      style={INPUT_STYLE}
       error={isErrorShown ? describeFieldError(errorCode, field) : undefined}
       onSubmit={handleSubmit}
     />

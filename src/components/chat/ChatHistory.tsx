@@ -37,7 +37,7 @@ export function ChatHistory({ listRef, thread, otherUser }: ChatHistoryProps): J
     [messages, hasOlderMessages],
   );
 
-  if (isHistoryMissing && isFetchingOlderMessages) return <ThreadSkeleton />;
+  if (isHistoryMissing && isFetchingOlderMessages) return <ThreadSkeleton variant="bubbles" />;
   if (messages.length === 0) {
     return (
       <ThreadPlaceholder>

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useState, type JSX, type RefObject } from 'react';
+import { clsx } from 'clsx';
+import { useRef, useState, type JSX, type RefObject } from 'react';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
 import { JumpToNewestButton } from './JumpToNewestButton';
@@ -19,7 +20,7 @@ const CONTENT_STYLE = { paddingHorizontal: 16 };
 
 interface ThreadListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'renderItem' | 'keyExtractor' | 'getItemType' | 'testID'
+  'renderItem' | 'keyExtractor' | 'getItemType'
 > {
   listRef: RefObject<FlashListRef<Item> | null>;
   /** Oldest first. */
@@ -43,12 +44,20 @@ export function ThreadList<Item>({
   // The newest incoming timestamp at the moment of scrolling up; null while at the end.
   const [seenTimestamp, setSeenTimestamp] = useState<string | null>(null);
   const isScrolledUp = seenTimestamp !== null;
+  const [hasContentAbove, setHasContentAbove] = useState(false);
+  const previousOffset = useRef(0);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    const isAtEnd = distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD;
-    setSeenTimestamp((current) => (isAtEnd ? null : (current ?? incomingTimestamps.at(-1) ?? '')));
+    // The keyboard and arriving items also move the end away, so only upward movement counts.
+    if (distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD) {
+      setSeenTimestamp(null);
+    } else if (!isScrolledUp && contentOffset.y < previousOffset.current) {
+      setSeenTimestamp(incomingTimestamps.at(-1) ?? '');
+    }
+    previousOffset.current = contentOffset.y;
+    setHasContentAbove(contentOffset.y > 0);
   }
 
   function scrollToNewest(): void {
@@ -65,7 +74,10 @@ export function ThreadList<Item>({
   }
 
   return (
-    <View className="flex-1" onLayout={handleLayout}>
+    <View
+      className={clsx('flex-1 border-t', hasContentAbove ? 'border-border' : 'border-transparent')}
+      onLayout={handleLayout}
+    >
       <FlashList
         ref={listRef}
         data={items}

@@ -40,7 +40,7 @@ export const CommentRow = memo(function CommentRow({
   }
 
   return (
-    <View testID="comment" className="flex-row items-start gap-3 pb-1">
+    <View testID="comment" className="flex-row items-start gap-3 pb-2">
       <AvatarButton user={author} size={36} />
       <View className="flex-1">
         <BubblePressable
@@ -48,23 +48,25 @@ export const CommentRow = memo(function CommentRow({
           onOpenMenu={openMenu}
           className="gap-0.5 rounded-2xl rounded-tl-md bg-surface"
         >
-          <View className="flex-row flex-wrap gap-x-1">
+          <View className="flex-row gap-1">
             <AppText
               variant="secondary"
               weight="semibold"
               color="foreground"
               numberOfLines={1}
-              className="max-w-full"
+              className="shrink"
               onPress={() => navigation.push('Profile', { userId: author.id })}
               onLongPress={openMenu}
             >
               {name}
             </AppText>
-            <AppText variant="secondary">· {time}</AppText>
+            <AppText variant="secondary" numberOfLines={1} className="max-w-[60%] shrink-0">
+              · {time}
+            </AppText>
           </View>
           <LinkedText text={body} onLongPress={openMenu} />
         </BubblePressable>
-        <View className="flex-row items-center">
+        <View className="-mt-0.5 flex-row items-center">
           <View className="min-h-11 flex-1 flex-row flex-wrap content-center items-center gap-1.5">
             {comment.isPending ? (
               <StatusCaption icon="clock" text={t('chat.message.waiting')} />

@@ -26,7 +26,7 @@ export function CommentThread({ listRef, listId }: CommentThreadProps): JSX.Elem
   const comments = useMemo(() => [...query.items].reverse(), [query.items]);
 
   if (comments.length === 0) {
-    if (status === 'loading' || status === 'unavailable') return <ThreadSkeleton />;
+    if (status === 'loading' || status === 'unavailable') return <ThreadSkeleton variant="rows" />;
     const reason = status === 'offline' ? 'offline' : 'empty';
     return (
       <ThreadPlaceholder>

@@ -27,10 +27,10 @@ export const chat = {
     placeholder: 'Message',
     send: 'Send message',
     viewProfile: 'View profile',
-    blocked: "You blocked {{name}}, so you can't message each other.",
+    blocked: "You blocked this person, so you can't message each other.",
     empty: {
       title: 'Say hello to {{name}}',
-      message: 'Only the two of you can read this chat.',
+      message: 'This chat is just between the two of you.',
     },
     unavailable: {
       title: 'This chat is no longer available',

@@ -15,7 +15,7 @@ export const comments = {
   ownMenuTitle: 'Your comment',
   empty: {
     title: 'No comments yet',
-    message: 'Ask a question or leave a note. Everyone who can see this list can read it.',
+    message: 'Ask a question or leave a note for everyone who can see this list.',
   },
   unavailable: {
     title: 'This list is no longer available',
@@ -24,7 +24,7 @@ export const comments = {
   },
   offline: {
     title: "You're offline",
-    message: "Comments load when you reconnect. You can still write one, and it's posted then.",
+    message: 'Comments load when you reconnect. You can still write one.',
   },
   delete: {
     title: 'Delete your comment?',

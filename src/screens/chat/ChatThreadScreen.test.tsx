@@ -176,7 +176,7 @@ describe('a thread that was never opened', () => {
 describe('with no conversation', () => {
   test.each([
     ['an invitation to write', buildProfile(JONAS), 'Say hello to Jonas Lind'],
-    ['a block', buildProfile({ ...JONAS, isBlocked: true }), /^You blocked Jonas Lind/],
+    ['a block', buildProfile({ ...JONAS, isBlocked: true }), /^You blocked this person/],
     ['a deleted user', buildErrorResponse(404, 'not_found'), 'This chat is no longer available'],
     ['a server error', buildErrorResponse(500, 'internal_error'), "Couldn't load this"],
   ])('shows %s', async (_, profileReply, expectedText) => {

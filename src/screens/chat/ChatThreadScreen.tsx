@@ -42,7 +42,7 @@ export function ChatThreadScreen({
   }, [dispatch, userId, isBeingRead, unreadCount]);
 
   function renderPlaceholder(): JSX.Element {
-    if (status === 'loading') return <ThreadSkeleton />;
+    if (status === 'loading') return <ThreadSkeleton variant="bubbles" />;
     return (
       <ThreadPlaceholder>
         {status === 'unavailable' ? (
