@@ -1,5 +1,6 @@
 """Each test process has one migrated temporary database and one app, emptied between tests."""
 
+import asyncio
 from contextlib import AsyncExitStack, asynccontextmanager
 
 import asyncpg
@@ -14,6 +15,7 @@ from dev.fake_token_verifier import FakeTokenVerifier
 from duely.app import create_app
 from duely.auth.sessions import hash_token
 from duely.database import APPLICATION_ROLE
+from duely.logs import configure_logging
 from duely.serving import create_server
 from tests.support.api_user import sign_in
 from tests.support.fake_push_sender import FakePushSender
@@ -27,6 +29,7 @@ hypothesis_settings.register_profile(
     suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
 )
 hypothesis_settings.load_profile("duely")
+configure_logging()
 
 
 @pytest.fixture(scope="session")
@@ -138,3 +141,19 @@ async def connect_socket(server_url):
 def rate_limits(app, monkeypatch):
     """Turn the rate limits on."""
     monkeypatch.setattr(app.state.resources.rate_limiter, "is_enabled", True)
+
+
+@pytest.fixture
+def wait_for_lock(admin):
+    """Wait until some transaction in the test's database is blocked by another."""
+    query = """
+        SELECT count(*) FROM pg_stat_activity
+        WHERE datname = current_database() AND wait_event_type = 'Lock'
+    """
+
+    async def wait():
+        async with asyncio.timeout(10):
+            while not await admin.fetchval(query):
+                pass
+
+    return wait

@@ -130,6 +130,11 @@ BEGIN
     DELETE FROM notifications USING lists
     WHERE notifications.recipient_id = OLD.user_id AND notifications.list_id = OLD.list_id
         AND lists.id = OLD.list_id AND lists.visibility = 'private';
+
+    -- A block takes effect on a list once one of its two users has left that list.
+    DELETE FROM notifications USING blocks
+    WHERE notifications.list_id = OLD.list_id AND OLD.user_id IN (blocker_id, blocked_id)
+        AND (actor_id, recipient_id) IN ((blocker_id, blocked_id), (blocked_id, blocker_id));
     RETURN NULL;
 END $$;
 CREATE TRIGGER delete_former_member_notifications AFTER DELETE ON memberships

@@ -1,4 +1,4 @@
-"""Turns any exception into the `ApiError` that an HTTP response or socket acknowledgement reports."""
+"""Turns any exception into the `ApiError` that a response or acknowledgement reports."""
 
 from collections.abc import Mapping, Sequence
 from typing import Any

@@ -8,7 +8,7 @@ from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Depends, Query
 from pydantic import AfterValidator, AwareDatetime, Field, TypeAdapter
-from sqlalchemy import Integer, Select, SQLColumnExpression, bindparam, tuple_
+from sqlalchemy import Integer, Label, Select, SQLColumnExpression, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from duely.errors import FieldErrorCode, InvalidInputError
@@ -55,7 +55,9 @@ class Paginator(Generic[PageT]):
         page_type: type[PageT],
         descending: bool = True,
     ) -> None:
-        key_columns = [key.label(f"sort_key_{index}") for index, key in enumerate(sort_keys)]
+        key_columns: list[Label[Any]] = [
+            key.label(f"sort_key_{index}") for index, key in enumerate(sort_keys)
+        ]
         key_types = [column.type.python_type for column in key_columns]
         cursor_types = tuple(CURSOR_VALUE_TYPES.get(type_, type_) for type_ in key_types)
         row_key = tuple_(*sort_keys)

@@ -1,3 +1,4 @@
+from contextlib import nullcontext
 from dataclasses import replace
 from uuid import UUID
 
@@ -10,6 +11,7 @@ from duely.lists.events import get_audience
 from duely.lists.locking import lock_list
 from duely.lists.models import MembershipModel, Role
 from duely.lists.schemas import MemberChanged
+from duely.moderation.enforcement import translate_block_refusal
 from duely.notifications.schemas import NotificationPayload, NotificationType
 from duely.notifications.service import notify_users
 from duely.rate_limits import RateLimit
@@ -27,9 +29,11 @@ async def add_member(context: RequestContext, list_id: UUID, user_id: UUID) -> N
     locked_list = await lock_list(context, list_id)
     audience = await get_audience(context, locked_list)
     # The policies refuse this for anyone but the owner, also when the row exists.
-    await context.connection.execute(
-        INSERT_MEMBERSHIP, {"list_id": list_id, "user_id": user_id, "role": Role.EDITOR}
-    )
+    # They refuse the owner only because of a block.
+    with translate_block_refusal() if locked_list.role is Role.OWNER else nullcontext():
+        await context.connection.execute(
+            INSERT_MEMBERSHIP, {"list_id": list_id, "user_id": user_id, "role": Role.EDITOR}
+        )
 
     if user_id not in locked_list.member_ids:
         if len(locked_list.member_ids) >= MAX_MEMBERS_PER_LIST:

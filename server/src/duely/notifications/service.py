@@ -4,9 +4,10 @@ from collections.abc import Collection, Mapping
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Uuid, bindparam, column, func, select, update
+from sqlalchemy import Uuid, bindparam, column, exists, func, select, update
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 
+from duely.chat.models import MessageModel
 from duely.context import RequestContext
 from duely.notifications.models import NotificationModel
 from duely.notifications.schemas import (
@@ -53,7 +54,10 @@ COUNT_UNREAD = select(func.count()).select_from(NotificationModel).where(IS_UNRE
 MARK_ALL_READ = update(NotificationModel).where(IS_UNREAD).values(read_at=func.now())
 MARK_SELECTED_READ = MARK_ALL_READ.where(match_any_id(NotificationModel.id, "ids"))
 MARK_CONVERSATION_READ = MARK_ALL_READ.where(
-    NotificationModel.conversation_id == bindparam("read_conversation_id")
+    NotificationModel.conversation_id == bindparam("read_conversation_id"),
+    exists().where(
+        MessageModel.id == NotificationModel.message_id, MessageModel.read_at.is_not(None)
+    ),
 )
 
 # The fields of `duely.notifications.schemas.Notification`.
@@ -155,6 +159,7 @@ async def mark_read(context: RequestContext, ids: list[UUID] | None) -> Notifica
 
 
 async def mark_conversation_read(context: RequestContext, conversation_id: UUID) -> None:
+    """Mark the notifications of those messages of the conversation that have been read."""
     result = await context.connection.execute(
         MARK_CONVERSATION_READ, {"read_conversation_id": conversation_id}
     )
