@@ -4,6 +4,7 @@ import { addHours } from 'date-fns';
 import type { ListDetail, Message, User } from '@/services/api/types';
 import { noticeRaised, sessionEnded, type Notice } from '@/store/actions';
 import { createStore } from '@/store/createStore';
+import { baseApi } from '@/store/queries/baseApi';
 import { conversationsReceived, newestMessagesReceived } from '@/store/slices/chat';
 import { libraryStatusChanged, listReceived } from '@/store/slices/lists';
 import { sessionStarted } from '@/store/slices/session';
@@ -40,6 +41,10 @@ export type TestStoreOptions = {
 const runningStores = new Set<() => void>();
 afterEach(() => runningStores.forEach((stop) => stop()));
 
+// Clears RTK Query's expiry timers, which would keep Jest alive. By now every screen is unmounted.
+const createdStores: AppStore[] = [];
+afterAll(() => createdStores.forEach((store) => store.dispatch(baseApi.util.resetApiState())));
+
 function startStore(services: FakeServices, prepare: (store: AppStore) => void) {
   const api = createFakeApi();
   const realtime = createFakeRealtime();
@@ -51,6 +56,7 @@ function startStore(services: FakeServices, prepare: (store: AppStore) => void) 
       effect: ({ payload }) => void notices.push(payload),
     }),
   );
+  createdStores.push(store);
   prepare(store);
 
   const stopProcesses = store.start();

@@ -73,7 +73,11 @@ export function createPersistence(store: AppStore, storage: KeyValueStorage): Pe
       const keys = allKeys.filter((key) => key.startsWith(KEY_PREFIX));
       // One read for each key, so that an unreadable value does not fail the others.
       await Promise.all(keys.map(async (key) => storedValues.set(key, await readValue(key))));
-      return fromEntries(storedValues);
+      const snapshot = fromEntries(storedValues);
+      if (storedValues.has(QUEUE_KEY) && snapshot.queue.userId === null) {
+        store.dispatch(noticeRaised({ type: 'storageFailed' }));
+      }
+      return snapshot;
     },
 
     start() {
