@@ -22,7 +22,8 @@ export function CardRow({ isFirst, isLast, children }: CardRowProps): JSX.Elemen
       style={shadows.cardRow}
     >
       {children}
-      {!isLast && <Divider />}
+      {/* Adds no height: FlashList ignores a one-pixel difference between its rows. */}
+      {!isLast && <View className="absolute inset-x-4 bottom-0 h-px bg-muted" />}
     </View>
   );
 }

@@ -111,7 +111,7 @@ export function Sheet({
                     role="heading"
                     variant={titleVariant}
                     numberOfLines={3}
-                    className="flex-1"
+                    className={clsx('flex-1', titleVariant === 'heading' && 'max-w-[310px]')}
                   >
                     {title}
                   </AppText>

@@ -9,6 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 import { Keyboard, View } from 'react-native';
+import Toast from 'react-native-toast-message';
 
 import { CloseSheetContext, OpenSheetContext } from './sheetContext';
 
@@ -30,6 +31,8 @@ export function SheetHost({ children }: { children: ReactNode }): JSX.Element {
   const openSheet = useCallback((element: ReactElement) => {
     const id = nextSheetId.current++;
     Keyboard.dismiss();
+    // An earlier toast would cover the sheet's main button.
+    Toast.hide();
     setSheets((current) => [...current, { id, element }]);
   }, []);
 

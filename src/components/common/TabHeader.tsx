@@ -11,7 +11,7 @@ interface TabHeaderProps {
 /** The large title of a tab's screen. */
 export function TabHeader({ title, actions }: TabHeaderProps): JSX.Element {
   return (
-    <View className="min-h-[60px] flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-2">
+    <View className="min-h-[60px] flex-row flex-wrap content-center items-center justify-between gap-x-3 px-4 py-2">
       <AppText role="heading" variant="title">
         {title}
       </AppText>
