@@ -19,7 +19,8 @@ export function CardRow({ isFirst, isLast, children }: CardRowProps): JSX.Elemen
         isFirst ? 'rounded-t-2xl' : 'rounded-t-none',
         isLast ? 'rounded-b-2xl' : 'rounded-b-none',
       )}
-      style={shadows.cardRow}
+      // Recycled rows are drawn in any order, so another row's shadow could fall on the next.
+      style={isLast && shadows.cardRow}
     >
       {children}
       {/* Adds no height: FlashList ignores a one-pixel difference between its rows. */}
