@@ -4,8 +4,6 @@ import type { Mutation } from '@/store';
 // A reference model of a list. It shares no code with the store or the server, and applies each
 // committed write exactly once, in the server's order. A lost or repeated write makes them differ.
 
-const DAY_MS = 86_400_000;
-
 type ModelTask = Pick<Task, 'id' | 'title' | 'dueDate' | 'assigneeId' | 'done'>;
 export type ModelList = { deadline: string | null; tasks: ModelTask[] };
 

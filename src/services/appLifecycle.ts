@@ -5,8 +5,9 @@ import type { AppLifecycle } from './types';
 export function createAppLifecycle(): AppLifecycle {
   return {
     subscribe(listener) {
+      // iOS is `inactive` under a system prompt or Control Center, with the app still running.
       const subscription = AppState.addEventListener('change', (state) =>
-        listener(state === 'active'),
+        listener(state !== 'background'),
       );
       return () => subscription.remove();
     },

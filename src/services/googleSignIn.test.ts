@@ -13,7 +13,7 @@ jest.mock('expo-auth-session', () => ({
 
 function requestCredential(promptResult: object) {
   const request = { codeVerifier: 'verifier', promptAsync: async () => promptResult };
-  jest.mocked(AuthRequest).mockReturnValue(request as AuthRequest);
+  jest.mocked(AuthRequest).mockReturnValue(request as unknown as AuthRequest);
   return createGoogleSignIn('client-id').requestCredential();
 }
 

@@ -2,7 +2,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { shallowEqual } from 'react-redux';
 
-import type { ListDetail, ListSummary, Task, TaskChange } from '@/services/api/types';
+import type { ListDetail, ListSummary, Task, TaskChange, User } from '@/services/api/types';
 import { compareStrings } from '@/utils/text';
 
 import type { List } from './models';
@@ -54,6 +54,15 @@ export function mergeListDetail(cached: List | undefined, detail: ListDetail): L
   };
 }
 
+/** Takes over the names and photos of `users`, which change without a new list version. */
+export function mergeMemberProfiles(list: List, users: User[]): List {
+  const members = list.members.map((member) => {
+    const user = users.find(({ id }) => id === member.id);
+    return user ? copyWithStructuralSharing(member, { ...user, role: member.role }) : member;
+  });
+  return shallowEqual(members, list.members) ? list : { ...list, members };
+}
+
 /** A loaded list takes only the fields that change without a new version. */
 export function mergeListSummary(cached: List | undefined, summary: ListSummary): List {
   if (!cached?.isLoaded) {
@@ -61,7 +70,7 @@ export function mergeListSummary(cached: List | undefined, summary: ListSummary)
   }
   const { isFavorite, upCount, downCount, myReaction, commentCount } = summary;
   const fields = { isFavorite, upCount, downCount, myReaction, commentCount };
-  const merged = { ...cached, ...fields };
+  const merged = { ...mergeMemberProfiles(cached, summary.members), ...fields };
   return shallowEqual(cached, merged) ? cached : merged;
 }
 

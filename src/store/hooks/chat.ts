@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import type { User } from '@/services/api/types';
 
@@ -52,29 +52,28 @@ export function useChatThread(userId: string): ChatThread {
   const [isFetchingOlderMessages, setIsFetchingOlderMessages] = useState(false);
   const [hasFetchFailed, setHasFetchFailed] = useState(false);
 
+  const fetchNewest = useCallback(
+    () =>
+      dispatch(fetchNewestMessages(userId)).then((failure) => setHasFetchFailed(failure !== null)),
+    [dispatch, userId],
+  );
+
   const conversationId = thread?.conversationId;
-  const hasSyncFailed = useAppSelector((state) => state.session.hasSyncFailed);
+  useEffect(() => {
+    if (conversationId && isOnline) void fetchNewest();
+  }, [conversationId, isOnline, fetchNewest]);
+
+  // A failure schedules a synchronization, whose start clears `hasSyncFailed`.
+  const isRetryDue = useAppSelector((state) => hasFetchFailed && !state.session.hasSyncFailed);
+  useEffect(() => {
+    if (isRetryDue) void fetchNewest();
+  }, [isRetryDue, fetchNewest]);
+
   const isHistoryMissing =
     thread?.syncedSequence === null && (thread.messages[0]?.sequence ?? 1) > 1;
-  // Runs again after a failure, when the next synchronization has cleared `hasSyncFailed`.
-  const canFetch = isOnline && !hasSyncFailed;
-  useEffect(() => {
-    if (!conversationId || !canFetch) return;
-    void dispatch(fetchNewestMessages(userId)).then((failure) =>
-      setHasFetchFailed(failure !== null),
-    );
-  }, [dispatch, userId, conversationId, canFetch]);
-
   const hasOlderMessages = Boolean(thread?.olderCursor);
   return {
-    refetch: () =>
-      Promise.all([
-        profileQuery.refetch(),
-        dispatch(syncChats()),
-        dispatch(fetchNewestMessages(userId)).then((failure) =>
-          setHasFetchFailed(failure !== null),
-        ),
-      ]),
+    refetch: () => Promise.all([profileQuery.refetch(), dispatch(syncChats()), fetchNewest()]),
     otherUser: profile ?? thread?.otherUser,
     messages: useAppSelector((state) => selectChatMessages(state, userId)),
     unreadCount: thread?.unreadCount ?? 0,
@@ -83,7 +82,8 @@ export function useChatThread(userId: string): ChatThread {
     isHistoryMissing,
     hasFetchFailed,
     hasOlderMessages,
-    isFetchingOlderMessages: isFetchingOlderMessages || (isHistoryMissing && canFetch),
+    isFetchingOlderMessages:
+      isFetchingOlderMessages || (isHistoryMissing && isOnline && !hasFetchFailed),
     async fetchOlderMessages() {
       if (!hasOlderMessages || isFetchingOlderMessages) return;
       setIsFetchingOlderMessages(true);

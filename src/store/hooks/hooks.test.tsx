@@ -159,7 +159,7 @@ describe('usePeopleSearch', () => {
           )
         : buildPage([buildPerson(PRIYA)]),
     );
-    const { result, rerender } = await renderWithStore(app, usePeopleSearch, 'j');
+    const { result, rerender } = await renderWithStore(app, usePeopleSearch, 'j' as string);
     rerender('priya');
     await settle();
 

@@ -3,10 +3,16 @@ import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { ListDetail, ListSummary, TaskChange } from '@/services/api/types';
 
 import { mutationConfirmed, mutationsDropped } from '../actions';
-import { applyTaskChange, mergeListDetail, mergeListSummary } from '../listUpdates';
+import {
+  applyTaskChange,
+  mergeListDetail,
+  mergeListSummary,
+  mergeMemberProfiles,
+} from '../listUpdates';
 import type { List } from '../models';
 import type { MutationResult } from '../mutations/definition';
 import { applyToList, getListId, type Mutation } from '../mutations/registry';
+import { userReceived } from './session';
 
 const MAX_VIEWED_LIST_COUNT = 20;
 
@@ -129,6 +135,11 @@ export const listsSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
+      .addCase(userReceived, (state, { payload: user }) => {
+        for (const list of Object.values(original(state)?.byId ?? {})) {
+          state.byId[list.id] = mergeMemberProfiles(list, [user]);
+        }
+      })
       .addCase(mutationConfirmed, (state, { payload: { mutation, result } }) => {
         const listId = getListId(mutation);
         if (!listId) return;

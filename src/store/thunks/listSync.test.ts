@@ -1,6 +1,13 @@
 import { createList, selectList, selectTabLists, setFavorite } from '@/store';
 import { buildErrorResponse } from '@/testing/fakeApi';
-import { buildList, buildMember, buildPage, buildTaskChange, JONAS } from '@/testing/fixtures';
+import {
+  buildList,
+  buildMember,
+  buildPage,
+  buildTaskChange,
+  JONAS,
+  MAYA,
+} from '@/testing/fixtures';
 import {
   advanceTime,
   buildEdit,
@@ -11,7 +18,7 @@ import {
 } from '@/testing/storeScenarios';
 import { createTestStore, type TestStore } from '@/testing/testStore';
 
-import { MAX_SYNC_RETRY_DELAY_MS } from '../processes/connection';
+import { BASE_RETRY_DELAY_MS } from '../backoff';
 import { selectLibraryStatus, selectListStatus } from '../selectors/lists';
 import { fetchList } from './listSync';
 import { closeList, joinRoom, leaveRoom, openList } from './openLists';
@@ -143,6 +150,42 @@ describe('the library', () => {
     expect(getStatus(app)).toBe('loading');
   });
 
+  it.each([
+    ['GET /me', { ...MAYA, displayName: 'Maya O.' }],
+    [
+      'GET /lists',
+      buildPage([
+        { ...LIST, members: [buildMember({ ...MAYA, displayName: 'Maya O.' }, 'owner')] },
+      ]),
+    ],
+  ])("takes a member's new name from %s, although the version is the same", async (route, body) => {
+    const app = createTestStore({ lists: [LIST] });
+
+    app.api.respond(route, body);
+    await advanceTime();
+
+    expect(selectList(app.store.getState(), LIST.id)?.members[0]?.displayName).toBe('Maya O.');
+  });
+
+  it('fetches a version that appeared during a slow synchronization', async () => {
+    const app = createTestStore({ lists: [LIST] });
+    for (const summaries of [
+      [LIST, PUBLIC_LIST],
+      [LIST, PUBLIC_LIST],
+      [RENAMED_LIST, PUBLIC_LIST],
+    ]) {
+      app.api.respond('GET /lists', buildPage(summaries));
+      app.realtime.getHandlers()?.onConnect();
+      await advanceTime();
+    }
+
+    app.api.respond('GET /lists/public', PUBLIC_LIST);
+    app.api.respond(DETAIL_ROUTE, RENAMED_LIST);
+    await advanceTime();
+
+    expect(getTitles(app)[0]).toBe('New');
+  });
+
   it('evicts a list that the server no longer has', async () => {
     const app = createTestStore({ lists: [LIST] });
 
@@ -175,7 +218,7 @@ describe('the library', () => {
     expect(selectLibraryStatus(app.store.getState())).toBe('error');
 
     app.api.respond('GET /lists', buildPage([]));
-    await advanceTime(MAX_SYNC_RETRY_DELAY_MS);
+    await advanceTime(BASE_RETRY_DELAY_MS);
 
     expect(selectLibraryStatus(app.store.getState())).toBe('ready');
   });

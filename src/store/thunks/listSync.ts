@@ -75,7 +75,7 @@ function getStaleListIds({ lists }: RootState, summaries: ListSummary[]): string
   });
 }
 
-/** Brings every cached list up to date. Resolves once the summaries are; tasks follow. */
+/** Brings every cached list up to date. The summaries show first, and the tasks follow. */
 export function syncLists(): AppThunk<Attempt> {
   return (dispatch, getState, { apiClient }) => {
     async function fetchStaleLists(summaries: ListSummary[]): Promise<void> {
@@ -95,7 +95,7 @@ export function syncLists(): AppThunk<Attempt> {
       const { items } = await readConsistently<Page<ListSummary>>(apiClient, getState, request);
       dispatch(summariesReceived(items));
       dispatch(libraryStatusChanged('ready'));
-      void dispatch(runRefetch('staleLists', () => fetchStaleLists(items)));
+      await fetchStaleLists(items);
     }
 
     return dispatch(runRefetch('library', refetch, () => dispatch(libraryStatusChanged('error'))));

@@ -23,7 +23,7 @@ import {
 } from '@/testing/storeScenarios';
 import { createTestStore } from '@/testing/testStore';
 
-import { MAX_RETRY_DELAY_MS } from './sendQueued';
+import { MAX_RETRY_DELAY_MS } from '../backoff';
 
 jest.useFakeTimers();
 

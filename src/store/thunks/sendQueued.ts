@@ -2,6 +2,7 @@ import type { ApiRequest } from '@/services/api/client';
 import { ApiError, isRefusal, toApiFailure, type ApiFailure } from '@/services/api/errors';
 
 import { mutationConfirmed, mutationsDropped, noticeRaised } from '../actions';
+import { getRetryDelayMs } from '../backoff';
 import { hasVersionGap } from '../listUpdates';
 import type { MutationResult, MutationTransport } from '../mutations/definition';
 import { findDependents, findRefusedAlike } from '../mutations/dependents';
@@ -26,15 +27,7 @@ import { fetchList } from './listSync';
 import { applyToQueryCache, receiveReactionTotals } from './queryCache';
 import { expireSession } from './session';
 
-const BASE_RETRY_DELAY_MS = 1_000;
-export const MAX_RETRY_DELAY_MS = 30_000;
 const DEFAULT_RATE_LIMIT_DELAY_MS = 10_000;
-
-/** Doubles with each failure. The jitter keeps phones from retrying in step after an outage. */
-function getRetryDelayMs(failureCount: number): number {
-  const delayMs = Math.min(BASE_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
-  return delayMs * (0.5 + Math.random() / 2);
-}
 
 /** False once the user has discarded the mutation or the session has ended. */
 function isStillQueued(state: RootState, mutation: Mutation): boolean {

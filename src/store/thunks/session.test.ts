@@ -14,7 +14,7 @@ import { buildPage, JONAS, MAYA } from '@/testing/fixtures';
 import { advanceTime, getQueuedTypes, LIST } from '@/testing/storeScenarios';
 import { createTestStore, restartTestStore, TEST_TOKEN, type TestStore } from '@/testing/testStore';
 
-import { MAX_SYNC_RETRY_DELAY_MS } from '../processes/connection';
+import { BASE_RETRY_DELAY_MS } from '../backoff';
 
 jest.useFakeTimers();
 
@@ -108,7 +108,7 @@ describe('a 401', () => {
     app.api.respond('GET /me', MAYA);
 
     app.realtime.getHandlers()?.onRejected();
-    await advanceTime(MAX_SYNC_RETRY_DELAY_MS);
+    await advanceTime(BASE_RETRY_DELAY_MS);
 
     expect([getStatus(app), reconnect.mock.calls.length]).toEqual(['signedIn', 1]);
   });
