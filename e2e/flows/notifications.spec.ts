@@ -116,6 +116,31 @@ test('repeated follows and thumbs fold into one row of each type', async ({ open
   expect((await fetchPushTypes(maya)).filter((type) => type === 'reaction')).toHaveLength(1);
 });
 
+test('older notifications load when whole pages fold into one row', async ({ openApp }) => {
+  const { maya, jonas, list } = await createSharedList();
+  for (let index = 0; index < 70; index++) await postComment(maya, list.id, `Box ${index}`);
+  const page = await openApp(jonas);
+
+  await openTab(page, 'Notifications');
+
+  await expect(page.getByText('70 comments')).toBeVisible();
+  await expect(getButton(page, /shared Move to Lisbon with you/)).toBeVisible();
+});
+
+test('a new notification appears at the top of a long feed', async ({ openApp }) => {
+  const maya = await createUser('Maya Okafor');
+  for (let index = 0; index < 12; index++) {
+    await followUser(await createUser(`Follower ${index}`), maya);
+  }
+  const page = await openApp(maya);
+  await openTab(page, 'Notifications');
+  await expect(getButton(page, /Follower 11 started following you/)).toBeVisible();
+
+  await followUser(await createUser('Priya Shah'), maya);
+
+  await expect(getButton(page, /Priya Shah started following you/)).toBeInViewport({ ratio: 1 });
+});
+
 test('Mark all read on one phone clears the badge on another', async ({ openApp }) => {
   const { maya, jonas, list } = await createSharedList();
   const firstPhone = await openApp(jonas);

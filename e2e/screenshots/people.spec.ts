@@ -20,6 +20,8 @@ async function createCommunity() {
   const priya = await createUser('Priya Shah');
   await createList(maya, { members: [jonas] });
   await createPublicList(jonas, 'Sourdough weekend', ['Feed the starter']);
+  await createPublicList(tomas, 'Bike service', ['Change the chain']);
+  await createPublicList(tomas, 'Learn to surf', ['Rent a board']);
   await createPublicList(tomas, 'Balcony garden, year one', ['Buy planters', 'Sow basil']);
   await createPublicList(aiko, 'Launch a small podcast', [
     'Pick a format and length',
@@ -75,6 +77,10 @@ test('a profile and its followers', async ({ openApp }) => {
   await openProfile(page, tomas);
   await expect(getButton(page, /^A week on the Camino/)).toBeVisible();
   await captureScreen(page, 'profile');
+
+  await getButton(page, /^Balcony garden/).hover();
+  await page.mouse.wheel(0, 200);
+  await captureScreen(page, 'profile-scrolled');
 
   await getButton(page, '3 Followers').click();
   await expect(getButton(page, /^Jonas Lind, @/)).toBeVisible();

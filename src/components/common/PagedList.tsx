@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { JSX, ReactElement, ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type JSX, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -20,6 +21,8 @@ interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'List
   emptyView: ReactElement;
   /** Shown below the items or the empty view. */
   footer?: ReactNode;
+  /** The list returns to its top when this changes, as a search's text does. */
+  scrollResetKey?: string;
 }
 
 /** A virtualized list with loading, error and empty states, paging and pull to refresh. */
@@ -29,12 +32,19 @@ export function PagedList<Item>({
   skeleton,
   emptyView,
   footer,
+  scrollResetKey,
   ...listProps
 }: PagedListProps<Item>): JSX.Element {
   const { t } = useTranslation();
   const colors = useColors();
   const contentPadding = useContentPadding();
   const refreshControl = usePullToRefresh(query.refetch);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+
+  useEffect(() => {
+    if (scrollResetKey !== undefined) listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
 
   function renderPlaceholder(): ReactElement {
     if (query.status === 'ready') return emptyView;
@@ -51,6 +61,7 @@ export function PagedList<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       contentContainerStyle={contentPadding}
       refreshControl={refreshControl}

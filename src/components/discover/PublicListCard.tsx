@@ -21,7 +21,7 @@ interface CardProps {
   list: FeedCard;
 }
 
-function Byline({ list: { owner, publishedAt } }: CardProps): JSX.Element {
+function Byline({ list: { owner, publishedAt, taskCount } }: CardProps): JSX.Element {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const currentTime = useCurrentTime();
@@ -30,14 +30,19 @@ function Byline({ list: { owner, publishedAt } }: CardProps): JSX.Element {
       role="button"
       aria-label={t('people.openProfile', { name: owner.displayName })}
       onPress={() => navigation.push('Profile', { userId: owner.id })}
-      className="min-h-11 flex-1 flex-row items-center gap-2 active:opacity-60"
+      className="min-h-11 flex-1 flex-row items-center gap-2.5 active:opacity-60"
     >
-      <Avatar user={owner} size={32} />
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5">
+      <Avatar user={owner} size={36} />
+      <View className="flex-1">
         <AppText variant="secondary" weight="semibold" color="foreground" numberOfLines={1}>
           {owner.displayName}
         </AppText>
-        <AppText variant="secondary">{formatTimeAgo(publishedAt, currentTime)}</AppText>
+        <AppText variant="caption">
+          {t('people.feedCard.byline', {
+            time: formatTimeAgo(publishedAt, currentTime),
+            count: taskCount,
+          })}
+        </AppText>
       </View>
     </Pressable>
   );
@@ -61,7 +66,6 @@ function Footer({ list }: CardProps): JSX.Element {
         label={t('people.number', { value: commentCount })}
         accessibilityLabel={t('people.feedCard.commentCount', { count: commentCount })}
       />
-      <Pill label={t('people.feedCard.taskCount', { count: list.taskCount })} />
       <View className="ml-auto">
         <Chip
           icon="copy"
@@ -84,7 +88,7 @@ export function PublicListCard({ list }: CardProps): JSX.Element {
   useListRoom(list.id);
 
   return (
-    <Card className="mb-3 pb-4 pt-2.5">
+    <Card className="mb-3 pb-4 pt-3">
       <View className="flex-row items-center pl-4 pr-1">
         <Byline list={list} />
         <FavoriteButton list={list} variant="plain" />
@@ -93,7 +97,7 @@ export function PublicListCard({ list }: CardProps): JSX.Element {
         role="button"
         aria-label={t('people.feedCard.open', { title: list.title, name: list.owner.displayName })}
         onPress={() => navigation.push('ListDetail', { listId: list.id })}
-        className="min-h-11 gap-1 px-4 pb-3 pt-1 active:opacity-60"
+        className="min-h-11 gap-1 px-4 pb-3 pt-1.5 active:opacity-60"
       >
         <AppText variant="cardTitle">{list.title}</AppText>
         {list.previewTasks.map((task) => (

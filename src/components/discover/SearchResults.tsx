@@ -91,6 +91,7 @@ export function SearchResults({ text }: { text: string }): JSX.Element {
       getItemType={(row) => row.kind}
       renderItem={renderRow}
       maintainVisibleContentPosition={{ disabled: true }}
+      scrollResetKey={text}
       skeleton="rows"
       emptyView={
         <StatusView

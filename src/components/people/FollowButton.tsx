@@ -15,6 +15,7 @@ import { playHaptic } from '@/utils/haptics';
 interface FollowButtonProps {
   user: Person;
   size?: 'large' | 'small';
+  hasIcon?: boolean;
   className?: string;
 }
 
@@ -22,6 +23,7 @@ interface FollowButtonProps {
 export function FollowButton({
   user,
   size = 'small',
+  hasIcon = false,
   className,
 }: FollowButtonProps): JSX.Element | null {
   const { t } = useTranslation();
@@ -47,7 +49,7 @@ export function FollowButton({
       })}
       variant={isFollowing ? 'outline' : 'primary'}
       size={size}
-      icon={size === 'large' ? icon : undefined}
+      icon={hasIcon ? icon : undefined}
       className={className}
       onPress={handlePress}
     />

@@ -5,13 +5,14 @@ import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { useOpenSheet } from '@/components/common/sheetContext';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useScaledWidth } from '@/hooks/useScaledWidth';
 import type { Profile } from '@/services/api/types';
 
 import { FollowButton } from './FollowButton';
 import { SuggestionsSheet } from './SuggestionsSheet';
 
-/** Side by side where both labels fit, and stacked on a narrow screen or with large text. */
-const BUTTON_CLASS_NAME = 'min-w-[42%] grow';
+const MIN_WIDTH_FOR_ROW = 320;
+const MIN_WIDTH_FOR_ICONS = 375;
 
 interface ProfileActionsProps {
   profile: Profile;
@@ -22,34 +23,43 @@ export function ProfileActions({ profile, isOwn }: ProfileActionsProps): JSX.Ele
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const openSheet = useOpenSheet();
+  const scaledWidth = useScaledWidth();
+  const isRow = scaledWidth >= MIN_WIDTH_FOR_ROW;
+  const hasIcons = scaledWidth >= MIN_WIDTH_FOR_ICONS;
+  const buttonClassName = isRow ? 'flex-1' : 'self-stretch';
 
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <View className={isRow ? 'flex-row gap-3' : 'flex-col gap-3'}>
       {isOwn ? (
         <>
           <Button
             label={t('people.profile.edit')}
-            icon="edit-2"
+            icon={hasIcons ? 'edit-2' : undefined}
             variant="outline"
-            className={BUTTON_CLASS_NAME}
+            className={buttonClassName}
             onPress={() => navigation.push('EditProfile')}
           />
           <Button
             label={t('people.suggestions.open')}
-            icon="user-plus"
+            icon={hasIcons ? 'user-plus' : undefined}
             variant="tinted"
-            className={BUTTON_CLASS_NAME}
+            className={buttonClassName}
             onPress={() => openSheet(<SuggestionsSheet />)}
           />
         </>
       ) : (
         <>
-          <FollowButton user={profile} size="large" className={BUTTON_CLASS_NAME} />
+          <FollowButton
+            user={profile}
+            size="large"
+            hasIcon={hasIcons}
+            className={buttonClassName}
+          />
           <Button
             label={t('people.profile.message')}
-            icon="message-circle"
+            icon={hasIcons ? 'message-circle' : undefined}
             variant="tinted"
-            className={BUTTON_CLASS_NAME}
+            className={buttonClassName}
             onPress={() => navigation.push('ChatThread', { userId: profile.id })}
           />
         </>

@@ -14,6 +14,7 @@ import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { useOpenNotification } from '@/components/notifications/useOpenNotification';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { describeError } from '@/i18n/describeErrors';
 import { formatPastDate } from '@/i18n/formatDates';
 import type { Notification } from '@/services/api/types';
@@ -59,6 +60,8 @@ export function NotificationsScreen(): JSX.Element {
   const openNotification = useOpenNotification();
   const [markRead] = useMarkNotificationsReadMutation();
   const rows = useMemo(() => feed.items && buildRows(feed.items), [feed.items]);
+  // No event announces that a notification has gone with its deleted comment or list.
+  useRefetchOnFocus(feed.refetch);
 
   async function markAllRead(): Promise<void> {
     const { error } = await markRead({});
