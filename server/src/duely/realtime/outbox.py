@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import Awaitable, Callable, Collection
 from dataclasses import dataclass
 from functools import partial
@@ -13,7 +14,19 @@ from duely.schemas import ServerEvent
 
 logger = structlog.get_logger()
 
+# An unresponsive Redis would otherwise block forever. Local sockets are served before Redis.
+SOCKET_TIMEOUT_SECONDS = 1
+PUSH_TIMEOUT_SECONDS = 10
+
 Delivery = Callable[[], Awaitable[None]]
+
+
+async def attempt_delivery(delivery: Delivery, timeout_seconds: float) -> None:
+    try:
+        async with asyncio.timeout(timeout_seconds):
+            await delivery()
+    except Exception:
+        logger.exception("delivery_failed")
 
 
 @dataclass(frozen=True)
@@ -52,11 +65,10 @@ class Outbox:
     async def deliver(self) -> None:
         """Never raises: the write has been committed, whatever happens here."""
         # Events go first, so that a slow push sender does not delay them.
-        for delivery in (*self._socket_deliveries, *self._push_deliveries):
-            try:
-                await delivery()
-            except Exception:
-                logger.exception("delivery_failed")
+        for delivery in self._socket_deliveries:
+            await attempt_delivery(delivery, SOCKET_TIMEOUT_SECONDS)
+        for delivery in self._push_deliveries:
+            await attempt_delivery(delivery, PUSH_TIMEOUT_SECONDS)
 
     def _close_room(self, room: str) -> None:
         self._socket_deliveries.append(partial(self._socket_server.close_room, room))
