@@ -9,7 +9,7 @@ import { CalendarContext, CalendarDay } from './CalendarDay';
 import { CalendarHeader } from './CalendarHeader';
 
 /** Constant for months of four to six weeks, so that paging moves no control under the thumb. */
-const MONTH_HEIGHT = 228;
+const MONTH_HEIGHT = 240;
 
 const calendarTheme = {
   calendarBackground: 'transparent',
@@ -44,7 +44,7 @@ export function CalendarPicker({
     >
       <Calendar
         initialDate={value ?? today}
-        firstDay={(firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY}
+        firstDay={(firstWeekday ?? Weekday.SUNDAY) - Weekday.SUNDAY}
         hideExtraDays
         customHeader={CalendarHeader}
         dayComponent={CalendarDay}

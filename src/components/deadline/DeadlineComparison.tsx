@@ -21,7 +21,7 @@ function DeadlineTile({ label, date, tone }: DeadlineTileProps): JSX.Element {
     <View
       accessible
       aria-label={`${label}: ${date}`}
-      className={clsx('flex-1 self-stretch rounded-2xl px-3 py-2.5', className)}
+      className={clsx('flex-1 self-stretch rounded-2xl py-2.5 pl-3 pr-2', className)}
     >
       <AppText variant="caption" color={color}>
         {label}
@@ -46,7 +46,7 @@ export function DeadlineComparison({
 }: DeadlineComparisonProps): JSX.Element {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row items-center gap-1.5">
       <DeadlineTile
         label={t('deadline.confirmation.oldDeadline')}
         date={oldDeadline ? formatWeekdayDate(oldDeadline, today) : t('deadline.none')}

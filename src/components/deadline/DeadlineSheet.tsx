@@ -67,7 +67,8 @@ export function DeadlineSheet({ listId }: { listId: string }): JSX.Element {
         />
       }
     >
-      <View className="-mx-2">
+      <ShiftNote {...describeShiftEffect(shift)} />
+      <View className="-mx-2 -mt-2">
         <DeadlinePicker
           list={list}
           value={deadline}
@@ -75,7 +76,6 @@ export function DeadlineSheet({ listId }: { listId: string }): JSX.Element {
           onDayPress={handleDayPress}
         />
       </View>
-      <ShiftNote {...describeShiftEffect(shift)} />
     </Sheet>
   );
 }

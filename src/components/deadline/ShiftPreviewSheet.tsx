@@ -38,7 +38,7 @@ export function ShiftPreviewSheet({
     : describeShiftExceptions(shift, newDeadline, today);
 
   const summary = (
-    <View className="gap-3 pb-1">
+    <View className="gap-3 border-b border-muted pb-3">
       <DeadlineComparison oldDeadline={oldDeadline} newDeadline={newDeadline} today={today} />
       <View className="gap-1.5">
         {notes.map((note) => (

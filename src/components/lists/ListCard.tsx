@@ -24,7 +24,7 @@ import { VisibilityPill } from './VisibilityPill';
 
 interface ListCardProps {
   list: ListSummary;
-  /** A profile shows only public lists, so its cards give the thumbs up in place of that. */
+  /** A profile shows only public lists, so its cards give thumbs and comments instead. */
   variant?: 'library' | 'profile';
 }
 
@@ -35,7 +35,7 @@ export const ListCard = memo(function ListCard({
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const today = useAppSelector(selectToday);
-  const { isFavorite, upCount } = useListEngagement(list);
+  const { isFavorite, upCount, commentCount } = useListEngagement(list);
   const hasOfflineBadge = useAppSelector(
     (state) => !selectIsOnline(state) && Boolean(selectList(state, list.id)?.isLoaded),
   );
@@ -49,6 +49,8 @@ export const ListCard = memo(function ListCard({
     deadline && deadline.label,
     t(`lists.visibility.${visibility}`),
     t('lists.card.members', { count: list.memberCount }),
+    variant === 'profile' && t('lists.card.upCount', { count: upCount }),
+    variant === 'profile' && t('lists.card.commentCount', { count: commentCount }),
     isFavorite && t('lists.card.favorite'),
     hasOfflineBadge && t('lists.card.availableOffline'),
   ];
@@ -74,7 +76,10 @@ export const ListCard = memo(function ListCard({
           {variant === 'library' ? (
             <VisibilityPill visibility={visibility} />
           ) : (
-            <Pill icon="thumbs-up" label={t('lists.card.upCount', { count: upCount })} />
+            <>
+              <Pill icon="thumbs-up" label={t('lists.card.count', { count: upCount })} />
+              <Pill icon="message-square" label={t('lists.card.count', { count: commentCount })} />
+            </>
           )}
           {hasOfflineBadge && <Pill icon="cloud-off" label={t('lists.card.offline')} />}
         </View>

@@ -18,7 +18,7 @@ export function ListProgress({ doneCount, taskCount }: ListProgressProps): JSX.E
       <ProgressBar value={doneCount} total={taskCount} />
       <AppText variant="caption">
         <AppText variant="caption" weight="bold" color="foreground">
-          {t('lists.card.doneCount', { count: doneCount })}
+          {t('lists.card.count', { count: doneCount })}
         </AppText>
         {t('lists.card.taskCount', { count: taskCount })}
       </AppText>

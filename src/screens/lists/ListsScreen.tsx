@@ -44,6 +44,12 @@ export function ListsScreen(): JSX.Element {
   const listRef = useRef<FlashListRef<List>>(null);
   useScrollToTop(listRef);
 
+  function openNewListForm(): void {
+    // The new list appears under Mine, so the user returns to that tab.
+    setTab('mine');
+    navigation.navigate('ListForm', {});
+  }
+
   return (
     <Screen>
       <TabHeader
@@ -83,7 +89,7 @@ export function ListsScreen(): JSX.Element {
         icon="plus"
         label={t('lists.newList')}
         isFloating
-        onPress={() => navigation.navigate('ListForm', {})}
+        onPress={openNewListForm}
       />
     </Screen>
   );

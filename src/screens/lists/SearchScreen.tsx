@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useRef, useState, type JSX } from 'react';
+import { useMemo, useRef, useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -21,15 +21,14 @@ export function SearchScreen(): JSX.Element {
   const contentPadding = useContentPadding();
   const taskActions = useCrossListTaskActions();
   const listRef = useRef<FlashListRef<SearchRow>>(null);
-  const [text, setText] = useState('');
-  // Typing stays responsive while thousands of tasks are searched.
-  const query = useDeferredValue(text);
+  // Never deferred: FlashList updates its layouts while rendering, so a discarded render breaks it.
+  const [query, setQuery] = useState('');
   const results = useAppSelector((state) => selectSearchResults(state, query));
   const rows = useMemo(() => buildSearchRows(results), [results]);
   const emptyReason = query.trim() === '' ? 'prompt' : 'noResults';
 
-  function handleChangeText(newText: string): void {
-    setText(newText);
+  function handleChangeText(text: string): void {
+    setQuery(text);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
@@ -57,7 +56,7 @@ export function SearchScreen(): JSX.Element {
       <ScreenHeader>
         <SearchField
           placeholder={t('lists.search.placeholder')}
-          value={text}
+          value={query}
           onChangeText={handleChangeText}
           autoFocus
         />
