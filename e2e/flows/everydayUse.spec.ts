@@ -110,6 +110,15 @@ test('swiping a task deletes it', async ({ openApp }) => {
   await expect.poll(() => fetchTitles(maya, list.id), { timeout: 20_000 }).toEqual(['P', 'R']);
 });
 
+test('a short swipe neither deletes nor opens the task', async ({ openApp }) => {
+  const { page } = await openNewList(openApp, { tasks: THREE_TASKS });
+
+  await dragBy(page, getTaskRow(page, 'Q'), -60, 0);
+
+  await expect(getCheckbox(page, 'Q')).toBeEnabled();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('Undo returns a swiped task to its position', async ({ openApp }) => {
   const { page } = await openNewList(openApp, { tasks: THREE_TASKS });
   await dragBy(page, getTaskRow(page, 'Q'), -180, 0);

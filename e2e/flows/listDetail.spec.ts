@@ -89,6 +89,19 @@ test('adding a task keeps the focus and scrolls to the task', async ({ openApp }
   await expect(getAddField(page)).toHaveValue('');
 });
 
+test('a list opened from a search result scrolls to that task', async ({ openApp }) => {
+  const tasks = Array.from({ length: 150 }, (_, index) => ({ title: `Box ${index}` }));
+  await createList(maya, { tasks });
+  const page = await openApp(maya);
+  await page.getByRole('button', { name: /^Search/ }).click();
+  await page.getByRole('textbox').fill('Box 120');
+
+  await page.getByRole('button', { name: /^Box 120/ }).click();
+
+  await expect(getAddField(page)).toBeVisible();
+  await expect(getCheckbox(page, 'Box 120')).toBeInViewport();
+});
+
 for (const [name, title] of [
   ['120 emoji', '🎉'.repeat(120)],
   ['Arabic', 'اشترِ الحليب'],

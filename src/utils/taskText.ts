@@ -15,7 +15,7 @@ const LINE_BREAK_PATTERN = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 /** Byte order marks, zero-width spaces, direction marks and attachment placeholders. */
 const LINE_PADDING_PATTERN = /^[\s\u200b\u200e\u200f\u2060\ufffc]+/;
 /** A spreadsheet quotes a cell that holds a line break or a quotation mark. */
-const QUOTED_CELL_PATTERN = /^"((?:[^"]|"")*)"(?=\t|$)/gm;
+const QUOTED_CELL_PATTERN = /^"([^"]*(?:""[^"]*)*)"(?=\t|$)/gm;
 /** "[10/01/27, 20:11] Maya: ", which a chat puts before each copied message. */
 const CHAT_PREFIX_PATTERN = /^\[[^\]]{0,20}\d[:.]\d\d[^\]]{0,20}\] [^:]{1,40}: /;
 /** A Markdown rule, heading underline or code fence. */

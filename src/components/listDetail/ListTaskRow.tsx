@@ -35,15 +35,18 @@ export const ListTaskRow = memo(function ListTaskRow({
 
   return (
     <SwipeToDelete onDelete={() => actions.deleteTask(rowProps.task)}>
-      <TaskRow
-        {...rowProps}
-        movedDays={movedDays}
-        onToggle={actions.toggleTask}
-        onPress={actions.openTask}
-        onLongPress={actions.openMenu}
-        accessibilityActions={isMovable ? [...moveActions, deleteAction] : [deleteAction]}
-        onAccessibilityAction={actions.runAccessibilityAction}
-      />
+      {(isSwiping) => (
+        <TaskRow
+          {...rowProps}
+          movedDays={movedDays}
+          isDisabled={isSwiping}
+          onToggle={actions.toggleTask}
+          onPress={actions.openTask}
+          onLongPress={actions.openMenu}
+          accessibilityActions={isMovable ? [...moveActions, deleteAction] : [deleteAction]}
+          onAccessibilityAction={actions.runAccessibilityAction}
+        />
+      )}
     </SwipeToDelete>
   );
 });

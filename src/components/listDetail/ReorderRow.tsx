@@ -1,11 +1,13 @@
+import { clsx } from 'clsx';
 import { memo, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { useReorderableDrag } from 'react-native-reorderable-list';
+import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import type { Task } from '@/services/api/types';
+import { shadows } from '@/theme/tokens';
 import { playHaptic } from '@/utils/haptics';
 
 interface ReorderRowProps {
@@ -24,6 +26,7 @@ export const ReorderRow = memo(function ReorderRow({
 }: ReorderRowProps): JSX.Element {
   const { t } = useTranslation();
   const drag = useReorderableDrag();
+  const isDragged = useIsActive();
 
   function startDrag(): void {
     playHaptic();
@@ -32,7 +35,10 @@ export const ReorderRow = memo(function ReorderRow({
 
   return (
     <View className="px-5 py-1" style={{ height }}>
-      <View className="flex-1 flex-row rounded-2xl bg-muted">
+      <View
+        className={clsx('flex-1 flex-row rounded-2xl', isDragged ? 'bg-primary-tint' : 'bg-muted')}
+        style={isDragged && shadows.brand}
+      >
         <Pressable
           role="button"
           aria-label={t('tasks.reorder.row', { title: task.title, position: index + 1 })}
@@ -48,7 +54,7 @@ export const ReorderRow = memo(function ReorderRow({
           aria-hidden
           testID={`drag-handle-${task.id}`}
           onPressIn={startDrag}
-          className="w-14 items-center justify-center"
+          className="w-14 touch-none items-center justify-center"
         >
           <Icon name="menu" color="secondary" />
         </Pressable>

@@ -18,6 +18,7 @@ const ROW_PADDING = 34;
 const ROW_LINE_HEIGHT = 22;
 /** A task this near the top is in view without scrolling. */
 const LEADING_ROW_COUNT = 4;
+const DRAGGED_CELL_STYLE = { opacity: 1 };
 
 interface ReorderSheetProps {
   listId: string;
@@ -57,6 +58,8 @@ export function ReorderSheet({ listId, taskId }: ReorderSheetProps): JSX.Element
         initialScrollIndex={initialIndex}
         initialNumToRender={16}
         windowSize={5}
+        shouldUpdateActiveItem
+        cellAnimations={DRAGGED_CELL_STYLE}
         onReorder={({ from, to }) => moves.moveToIndex(from, to)}
         renderItem={({ item: task, index }) => (
           <ReorderRow task={task} index={index} height={rowHeight} onPress={openMoveMenu} />

@@ -1,10 +1,9 @@
 import { memo, useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { Composer } from '@/components/common/Composer';
 import { useOpenSheet } from '@/components/common/sheetContext';
-import { showToast } from '@/components/common/toast';
 import { describeTitleError } from '@/components/tasks/describeTitleError';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { createTasks, useAppDispatch, type NewTask } from '@/store';
@@ -38,11 +37,7 @@ export const TaskComposer = memo(function TaskComposer({
     setText('');
     setError(undefined);
     onTaskAdded(firstTaskId);
-  }
-
-  function addPastedTasks(tasks: NewTask[]): void {
-    addTasks(tasks);
-    showToast({ tone: 'success', message: t('tasks.paste.added', { count: tasks.length }) });
+    AccessibilityInfo.announceForAccessibility(t('tasks.composer.added', { count: tasks.length }));
   }
 
   function submitText(): void {
@@ -64,7 +59,7 @@ export const TaskComposer = memo(function TaskComposer({
       const parsedLines = parseTaskText(newText);
       if (parsedLines.length === 0) return;
       openSheet(
-        <PastePreviewSheet listId={listId} parsedLines={parsedLines} onConfirm={addPastedTasks} />,
+        <PastePreviewSheet listId={listId} parsedLines={parsedLines} onConfirm={addTasks} />,
       );
     }
   }

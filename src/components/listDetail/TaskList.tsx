@@ -21,8 +21,8 @@ import { usePinnedTasks } from './usePinnedTasks';
 import { useRowAnimation } from './useRowAnimation';
 import { useTaskActions } from './useTaskActions';
 
-/** A composer or a bar follows the list and pads the bottom inset. */
-const CONTENT_PADDING = { paddingHorizontal: 16, paddingBottom: 16 };
+/** The last row can scroll clear of a toast. The bar below the list pads the bottom inset. */
+const CONTENT_PADDING = { paddingHorizontal: 16, paddingBottom: 72 };
 
 type Item = Task | 'allDone' | 'doneHeader';
 
@@ -83,6 +83,10 @@ export function TaskList({
     onBeforeLayoutChange: animateRows,
   });
 
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [view.sort, view.filter]);
+
   const highlightedIndex = items.findIndex((item) => getItemKey(item) === highlightedTaskId);
   const canScrollToHighlight = isLaidOut && highlightedIndex !== -1;
   const scrollToHighlight = useEffectEvent(() => {
@@ -140,6 +144,7 @@ export function TaskList({
       getItemType={getItemType}
       contentContainerStyle={CONTENT_PADDING}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       // The list would otherwise follow its first visible task into the Done section.
       maintainVisibleContentPosition={{ disabled: true }}
       onLoad={() => setIsLaidOut(true)}

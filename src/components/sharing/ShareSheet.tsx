@@ -57,7 +57,7 @@ export function ShareSheet({ listId }: { listId: string }): JSX.Element | null {
         data={list.members}
         keyExtractor={(member) => member.id}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode="interactive"
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           isOwner ? (

@@ -56,7 +56,9 @@ export function TaskEditor({ list, task, isDeleted }: TaskEditorProps): JSX.Elem
     },
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
-  const dirtyFieldNames = Object.keys(formState.dirtyFields);
+  const dirtyFieldNames = Object.entries(formState.dirtyFields)
+    .filter(([, isDirty]) => isDirty)
+    .map(([name]) => name);
 
   function saveTask(values: TaskValues): void {
     const fields = { ...values, title: joinLines(values.title) };

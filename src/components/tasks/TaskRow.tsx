@@ -16,6 +16,7 @@ export interface TaskRowProps extends TaskCaptionOptions {
   task: Task;
   assignee?: AvatarUser;
   isHighlighted?: boolean;
+  isDisabled?: boolean;
   /** Omit to make the checkbox read-only. */
   onToggle?: (task: Task, done: boolean) => void;
   onPress: (task: Task) => void;
@@ -29,6 +30,7 @@ export const TaskRow = memo(function TaskRow({
   task,
   assignee,
   isHighlighted = false,
+  isDisabled = false,
   onToggle,
   onPress,
   onLongPress,
@@ -54,12 +56,13 @@ export const TaskRow = memo(function TaskRow({
       <Checkbox
         label={task.title}
         isChecked={task.done}
-        isDisabled={!onToggle}
+        isDisabled={isDisabled || !onToggle}
         onChange={(done) => onToggle?.(task, done)}
       />
       <Pressable
         role="button"
         aria-label={accessibilityLabel}
+        disabled={isDisabled}
         onPress={() => onPress(task)}
         onLongPress={onLongPress && (() => onLongPress(task))}
         accessibilityActions={accessibilityActions}

@@ -114,6 +114,25 @@ it('asks before discarding an edit', async () => {
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
+it('closes without asking once an edit is reverted', async () => {
+  await openTask();
+  await typeText('Notes', 'Glasses first');
+  await typeText('Notes', '');
+
+  await pressButton('Dismiss');
+
+  expect(screen.queryByText('Edit task', { includeHiddenElements: true })).toBeNull();
+});
+
+it('stores a title pasted with a line break as one line', async () => {
+  const { getQueuedChanges } = await openTask();
+  await typeText('Title', 'Pack\nthe kitchen');
+
+  await pressButton('Save');
+
+  expect(getQueuedChanges()).toEqual([{ title: 'Pack the kitchen' }]);
+});
+
 it('keeps typed text when another member deletes the task', async () => {
   const { task, emitChange } = await openTask();
   await typeText('Notes', 'Glasses first');

@@ -58,6 +58,8 @@ export const tasks = {
   composer: {
     placeholder: 'Add a task',
     submit: 'Add task',
+    added_one: 'Added {{count, number}} task',
+    added_other: 'Added {{count, number}} tasks',
     listFull: 'A list holds up to {{max, number}} tasks.',
   },
   paste: {
@@ -65,8 +67,6 @@ export const tasks = {
     subtitle: 'Each line you pasted becomes a task.',
     confirm_one: 'Add {{count, number}} task',
     confirm_other: 'Add {{count, number}} tasks',
-    added_one: 'Added {{count, number}} task',
-    added_other: 'Added {{count, number}} tasks',
     line: 'Line {{number}}',
     exclude: 'Leave out {{title}}',
     include: 'Include {{title}}',

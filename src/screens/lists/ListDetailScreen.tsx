@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
@@ -103,6 +103,7 @@ export function ListDetailScreen({
         )}
       </ScreenHeader>
       <SyncBanner />
+      <View className={isTitleHidden ? 'h-px bg-border' : 'h-px bg-transparent'} />
       <TaskList
         list={list}
         view={view}
