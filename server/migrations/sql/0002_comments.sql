@@ -22,31 +22,29 @@ BEGIN
     FOR NO KEY UPDATE;
 END $$;
 
--- The users whose comments on the list the caller does not see: those blocked by the caller and,
--- while the list is public, those blocked by its owner.
-CREATE FUNCTION get_hidden_author_ids(target_list_id uuid) RETURNS SETOF uuid
-LANGUAGE plpgsql STABLE ROWS 1 SECURITY DEFINER SET search_path = public, pg_temp AS $$
-DECLARE
-    caller_id uuid := get_current_user_id();
-    public_owner_id uuid := (
-        SELECT owner_id FROM lists WHERE id = target_list_id AND visibility = 'public'
-    );
+-- The comments that the caller does not see: their author is blocked by the caller or, while the
+-- list is public, by its owner. Only the two definer functions below can read this view.
+CREATE VIEW hidden_comments WITH (security_invoker = true) AS
+SELECT DISTINCT comments.id, comments.list_id
+FROM comments
+JOIN lists ON lists.id = comments.list_id
+JOIN blocks ON blocks.blocked_id = comments.author_id
+WHERE blocks.blocker_id IN (
+        get_current_user_id(), CASE WHEN lists.visibility = 'public' THEN lists.owner_id END
+    )
+    AND comments.author_id <> get_current_user_id()
+    AND NOT are_both_members(comments.list_id, blocks.blocker_id, comments.author_id);
+
+CREATE FUNCTION is_comment_hidden(target_comment_id uuid) RETURNS boolean
+LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
-    RETURN QUERY
-    SELECT blocked_id FROM blocks
-    WHERE blocker_id IN (caller_id, public_owner_id)
-        AND blocked_id <> caller_id
-        AND NOT are_both_members(target_list_id, blocker_id, blocked_id);
+    RETURN EXISTS (SELECT FROM hidden_comments WHERE id = target_comment_id);
 END $$;
 
 CREATE FUNCTION count_hidden_comments(target_list_id uuid) RETURNS integer
 LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
-    RETURN (
-        SELECT count(*) FROM comments
-        WHERE list_id = target_list_id
-            AND author_id IN (SELECT get_hidden_author_ids(target_list_id))
-    );
+    RETURN (SELECT count(*) FROM hidden_comments WHERE list_id = target_list_id);
 END $$;
 
 CREATE FUNCTION update_comment_count() RETURNS trigger
@@ -73,7 +71,7 @@ USING (
             list_id IN (SELECT get_member_list_ids())
             OR EXISTS (SELECT FROM lists WHERE lists.id = comments.list_id)
         )
-        AND author_id NOT IN (SELECT get_hidden_author_ids(list_id))
+        AND NOT is_comment_hidden(id)
     )
 );
 

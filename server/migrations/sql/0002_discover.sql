@@ -41,12 +41,12 @@ DECLARE
         ORDER BY char_length(word) DESC
     );
 BEGIN
-    -- LIKE ALL cannot use the index, so the longest word is also matched by itself.
+    -- LIKE ALL cannot use the index, so the longest word is matched by itself.
     RETURN QUERY
     SELECT id FROM lists
     WHERE published_at IS NOT NULL
         AND search_title LIKE patterns[1]
-        AND search_title LIKE ALL (patterns)
+        AND search_title LIKE ALL (patterns[2:])
     ORDER BY published_at DESC
     LIMIT max_count;
 END $$;

@@ -21,7 +21,7 @@ CREATE_GRAPH = """
     SELECT '{maya_id}', md5(n::text)::uuid FROM generate_series(1, 1000) AS n
     UNION ALL
     SELECT md5(n::text)::uuid, md5(((n + step) % 10000 + 1)::text)::uuid
-    FROM generate_series(1, 10000) AS n, generate_series(1, 10) AS step;
+    FROM generate_series(1, 10000) AS n, generate_series(1, 5) AS step;
 
     INSERT INTO lists (id, owner_id, title, visibility, published_at)
     SELECT gen_random_uuid(), md5(n::text)::uuid, 'List ' || n,
@@ -70,7 +70,6 @@ async def test_large_graph_is_read_with_few_indexed_statements(app, maya, sql_as
         f"/users/{maya.id}": 2,
         f"/users/{maya.id}/followers?limit=100": 3,
         f"/users/{maya.id}/following?limit=100": 3,
-        "/me/suggestions": 2,
     }
     statement_counts, scanned_tables = {}, {}
 

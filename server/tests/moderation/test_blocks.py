@@ -151,6 +151,14 @@ async def test_hidden_comment_does_not_notify_the_blocker(maya, jonas, priya):
     assert len(await get_notifications(priya, "comment")) == 1
 
 
+async def test_hidden_comment_leaves_the_feeds_of_other_members(maya, jonas, priya):
+    await create_comment(jonas, await create_public_list(maya, [priya]))
+
+    await block_user(maya, jonas)
+
+    assert await get_notifications(priya, "comment") == []
+
+
 async def test_block_deletes_the_blocked_users_notifications(maya, jonas):
     await follow_user(jonas, maya)
     await create_comment(jonas, await create_public_list(maya))
