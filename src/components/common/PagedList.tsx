@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { useContentPadding } from '@/hooks/useContentPadding';
+import { useEndReachedHandler } from '@/hooks/useEndReachedHandler';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { PagedResult } from '@/store';
 import { useColors } from '@/theme/useColors';
@@ -39,6 +40,7 @@ export function PagedList<Item>({
   const colors = useColors();
   const contentPadding = useContentPadding();
   const refreshControl = usePullToRefresh(query.refetch);
+  const handleEndReached = useEndReachedHandler(query);
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
 
@@ -68,7 +70,7 @@ export function PagedList<Item>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ autoscrollToTopThreshold: 0.1 }}
-      onEndReached={query.fetchNextPage}
+      onEndReached={query.hasNextPage ? handleEndReached : undefined}
       onEndReachedThreshold={0.5}
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={renderFooter()}

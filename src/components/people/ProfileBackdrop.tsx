@@ -1,5 +1,5 @@
 import { useId, type JSX } from 'react';
-import { View } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
@@ -8,13 +8,24 @@ import { useColors } from '@/theme/useColors';
 /** Ends at the middle of the profile's avatar. */
 const HEIGHT_BELOW_STATUS_BAR = 116;
 
-export function ProfileBackdrop(): JSX.Element {
+/** Fades out as the profile scrolls over it. */
+export function ProfileBackdrop({
+  scrollOffset,
+}: {
+  scrollOffset?: SharedValue<number>;
+}): JSX.Element {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const gradientId = useId();
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(scrollOffset?.get() ?? 0, [0, HEIGHT_BELOW_STATUS_BAR], [1, 0], 'clamp'),
+  }));
 
   return (
-    <View aria-hidden className="absolute inset-x-0 top-0">
+    <Animated.View
+      aria-hidden
+      style={[{ position: 'absolute', top: 0, left: 0, right: 0 }, fadeStyle]}
+    >
       <Svg
         width="100%"
         height={insets.top + HEIGHT_BELOW_STATUS_BAR}
@@ -29,6 +40,6 @@ export function ProfileBackdrop(): JSX.Element {
         </Defs>
         <Path d="M0 0H390V134A195 34 0 0 1 0 134Z" fill={`url(#${gradientId})`} />
       </Svg>
-    </View>
+    </Animated.View>
   );
 }

@@ -66,3 +66,22 @@ it('shows rows as unread again when Mark all read fails', async () => {
 
   expect(await screen.findByRole('button', { name: /^Unread, Jonas Lind/ })).toBeOnTheScreen();
 });
+
+it('loads the next page when the end was reached during a refetch', async () => {
+  const notifications = Array.from({ length: 100 }, () =>
+    buildNotification({ type: 'due_change' }),
+  );
+  const firstPage = { ...buildPage(notifications, 'next'), unreadCount: 100 };
+  const { api, realtime } = await renderTab('Notifications');
+  api.respond('GET /notifications', firstPage);
+  await screen.findAllByRole('button', { name: /^Unread/ });
+  api.hold('GET /notifications');
+  await act(async () => realtime.emit('notification:read', { unreadCount: 100 }));
+  fireEvent(screen.getAllByRole('button', { name: /^Unread/ })[0], 'endReached');
+
+  api.respond('GET /notifications', ({ params }) =>
+    params.cursor ? { ...buildPage([]), unreadCount: 100 } : firstPage,
+  );
+
+  await waitFor(() => expect(api.requests.at(-1)?.params.cursor).toBe('next'));
+});

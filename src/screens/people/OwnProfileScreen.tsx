@@ -1,13 +1,17 @@
 import type { JSX } from 'react';
 import { View } from 'react-native';
 
-import { ProfileView } from '@/components/people/ProfileView';
+import { AppText } from '@/components/common/AppText';
+import { ProfileView, type ProfileHeaderState } from '@/components/people/ProfileView';
 import { SettingsButton } from '@/components/people/SettingsButton';
 import { selectCurrentUserId, useAppSelector } from '@/store';
 
-function renderHeader(): JSX.Element {
+function renderHeader({ title }: ProfileHeaderState): JSX.Element {
   return (
-    <View className="min-h-14 flex-row items-center justify-end px-3.5">
+    <View className="min-h-14 flex-row items-center gap-3 pl-4 pr-3.5">
+      <AppText variant="cardTitle" numberOfLines={1} className="flex-1">
+        {title}
+      </AppText>
       <SettingsButton />
     </View>
   );

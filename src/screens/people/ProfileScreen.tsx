@@ -13,8 +13,9 @@ export function ProfileScreen({ route }: RootScreenProps<'Profile'>): JSX.Elemen
   return (
     <ProfileView
       userId={userId}
-      renderHeader={(profile) => (
+      renderHeader={({ profile, title }) => (
         <ScreenHeader
+          title={title}
           actions={isOwn ? <SettingsButton /> : profile && <ProfileMenuButton profile={profile} />}
         />
       )}
