@@ -13,7 +13,10 @@ export function createFakeRealtime() {
     connect: (_token, newHandlers) => void (handlers = newHandlers),
     reconnect: () => {},
     disconnect: () => void (handlers = null),
-    joinList: async (listId) => void joinedListIds.add(listId),
+    async joinList(listId) {
+      joinedListIds.add(listId);
+      return { isRefused: false };
+    },
     leaveList: (listId) => void joinedListIds.delete(listId),
     sendMessage(message) {
       sentMessages.push(message);

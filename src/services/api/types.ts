@@ -49,6 +49,8 @@ export type ReportCreate = Schemas['ReportCreate'];
 export type ReportReason = Schemas['ReportReason'];
 export type ReportTargetType = Schemas['ReportTargetType'];
 
+export type RoomAck = Schemas['OkAck'] | Schemas['ErrorAck'];
+
 export type ServerEvents = {
   'task:changed': Schemas['TaskChanged'];
   'list:changed': Schemas['ListChanged'];

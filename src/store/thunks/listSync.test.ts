@@ -254,6 +254,16 @@ describe("another user's list", () => {
     expect(getStatus(app, 'public')).toBe('unavailable');
   });
 
+  it('is evicted when its room is refused', async () => {
+    const app = createTestStore({ lists: [PUBLIC_LIST] });
+    jest.spyOn(app.realtime, 'joinList').mockResolvedValue({ isRefused: true });
+    app.api.respond('GET /lists/public', NOT_FOUND);
+
+    await app.store.dispatch(joinRoom('public'));
+
+    expect(getStatus(app, 'public')).toBe('unavailable');
+  });
+
   it('stays joined until its last subscriber leaves', async () => {
     const { store, realtime } = createTestStore();
     await store.dispatch(joinRoom('public'));

@@ -11,7 +11,10 @@ export function joinRoom(listId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { realtime }) => {
     const wasJoined = getState().lists.roomIds.includes(listId);
     dispatch(roomJoined(listId));
-    if (!wasJoined) await realtime.joinList(listId);
+    if (wasJoined || selectIsCreationQueued(getState(), listId)) return;
+    const { isRefused } = await realtime.joinList(listId);
+    // The list may have turned private since its card was fetched. A 404 evicts it.
+    if (isRefused) await dispatch(fetchList(listId));
   };
 }
 
