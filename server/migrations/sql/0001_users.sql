@@ -37,9 +37,8 @@ CREATE TABLE idempotency_keys (
 );
 CREATE INDEX ON idempotency_keys (created_at);
 
+-- No grant and no policy: only authenticate_session uses this table.
 ALTER TABLE idempotency_keys ENABLE ROW LEVEL SECURITY;
-GRANT SELECT, INSERT (user_id, key) ON idempotency_keys TO duely_app;
-CREATE POLICY manage_own ON idempotency_keys USING (user_id = (SELECT get_current_user_id()));
 
 -- Sessions unused since this time have expired, and older rows of bookkeeping are pruned.
 CREATE FUNCTION get_expiry_cutoff() RETURNS timestamptz
@@ -60,9 +59,10 @@ LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
     INSERT INTO sessions (user_id, token_hash) SELECT id, new_token_hash FROM account;
 $$;
 
--- Sets the transaction's user. Returns no row for an unknown or expired token.
-CREATE FUNCTION authenticate_session(presented_token_hash bytea)
-RETURNS TABLE (session_id uuid, user_id uuid)
+-- Begins every request: sets the transaction's user and records a write's idempotency key.
+-- Returns no row for an unknown or expired token.
+CREATE FUNCTION authenticate_session(presented_token_hash bytea, idempotency_key text DEFAULT NULL)
+RETURNS TABLE (session_id uuid, user_id uuid, is_repeated boolean)
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
     found_session sessions;
@@ -82,6 +82,14 @@ BEGIN
     PERFORM set_config('duely.user_id', found_session.user_id::text, true);
     session_id := found_session.id;
     user_id := found_session.user_id;
+    is_repeated := false;
+
+    -- A concurrent request with the same key waits here until the first one ends.
+    IF idempotency_key IS NOT NULL THEN
+        INSERT INTO idempotency_keys (user_id, key) VALUES (found_session.user_id, idempotency_key)
+        ON CONFLICT DO NOTHING;
+        is_repeated := NOT FOUND;
+    END IF;
     RETURN NEXT;
 END $$;
 

@@ -36,9 +36,11 @@ class Resources:
     rate_limiter: RateLimiter
 
     @asynccontextmanager
-    async def open_context(self, token: str) -> AsyncIterator[RequestContext]:
+    async def open_context(
+        self, token: str, idempotency_key: str | None = None
+    ) -> AsyncIterator[RequestContext]:
         """Commit on a normal exit. The caller then delivers the context's outbox."""
         async with self.engine.begin() as connection:
-            session_id, user_id = await authenticate_session(connection, token)
+            session_id, user_id = await authenticate_session(connection, token, idempotency_key)
             outbox = Outbox(self.socket_server, self.push_sender)
             yield RequestContext(connection, user_id, session_id, outbox, self.rate_limiter)

@@ -5,7 +5,7 @@ from fastapi import BackgroundTasks, Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from duely.context import RequestContext, Resources
-from duely.idempotency import IDEMPOTENCY_KEY_HEADER, record_idempotency_key
+from duely.idempotency import get_idempotency_key
 
 
 def get_resources(request: Request) -> Resources:
@@ -18,9 +18,8 @@ async def open_request_context(
     background_tasks: BackgroundTasks,
     credentials: Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())],
 ) -> AsyncIterator[RequestContext]:
-    async with get_resources(request).open_context(credentials.credentials) as context:
-        if request.method != "GET" and (key := request.headers.get(IDEMPOTENCY_KEY_HEADER)):
-            await record_idempotency_key(context.connection, key)
+    token, idempotency_key = credentials.credentials, get_idempotency_key(request)
+    async with get_resources(request).open_context(token, idempotency_key) as context:
         # Background tasks run only after a successful response, and so only after the commit.
         background_tasks.add_task(context.outbox.deliver)
         yield context

@@ -8,6 +8,7 @@ import pytest
 
 from dev.fake_token_verifier import FakeTokenVerifier
 from duely.app import create_app
+from duely.auth.sessions import hash_token
 from duely.logs import format_exception
 from tests.support.factories import create_list, create_tasks, generate_id, read_json
 
@@ -92,7 +93,7 @@ async def test_deadlocked_request_is_retried(maya, sql_as, wait_for_lock):
         )
         await wait_for_lock()
         await connection.execute(
-            "INSERT INTO idempotency_keys (user_id, key) VALUES ($1, 'k')", maya.id
+            "SELECT FROM authenticate_session($1, 'k')", hash_token(maya.token)
         )
 
     assert read_json(await request)["taskCount"] == 1

@@ -15,11 +15,3 @@ class SessionModel(Base):
     token_hash: Mapped[bytes]
     created_at: Mapped[CreatedAt]
     last_used_at: Mapped[datetime]
-
-
-class IdempotencyKeyModel(Base):
-    __tablename__ = "idempotency_keys"
-
-    user_id: Mapped[UUID] = mapped_column(define_foreign_key("users.id"), primary_key=True)
-    key: Mapped[str] = mapped_column(primary_key=True)
-    created_at: Mapped[CreatedAt]

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import BigInteger, DateTime, bindparam, case, delete, func, select, update
+from sqlalchemy import BigInteger, DateTime, Uuid, bindparam, case, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from duely.context import RequestContext
@@ -32,8 +32,13 @@ from duely.tasks.schemas import (
     TaskUpdateResult,
 )
 
-IS_IN_LIST = TaskModel.list_id == bindparam("parent_list_id")
-IS_SELECTED = IS_IN_LIST & match_any_id(TaskModel.id, "task_ids")
+LIST_ID = bindparam("parent_list_id", type_=Uuid)
+IS_IN_LIST = TaskModel.list_id == LIST_ID
+# IS NOT DISTINCT FROM cannot use an index, so PostgreSQL looks the tasks up by id instead of
+# comparing every task of a large list with every id.
+IS_SELECTED = match_any_id(TaskModel.id, "task_ids") & TaskModel.list_id.is_not_distinct_from(
+    LIST_ID
+)
 IS_REQUESTED_TASK = TaskModel.id == bindparam("task_id")
 
 SELECT_LAST_POSITION = (
@@ -76,7 +81,7 @@ SELECT_CHANGE = select(
         task_count=ListModel.task_count,
         done_count=ListModel.done_count,
     )
-).where(ListModel.id == bindparam("parent_list_id"))
+).where(ListModel.id == LIST_ID)
 
 
 async def queue_task_change(
