@@ -1,4 +1,3 @@
-import { utc } from '@date-fns/utc';
 import { differenceInMinutes, parseISO } from 'date-fns';
 
 import { getDaysBetween, toCalendarDate, type CalendarDate } from '@/utils/dates';
@@ -11,7 +10,7 @@ const DAYS_PER_WEEK = 7;
 /** Uses the device's locale. Calendar dates have no zone, so they are parsed and shown in UTC. */
 function createDateFormatter(options: Intl.DateTimeFormatOptions): (date: CalendarDate) => string {
   const formatter = new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
-  return (date) => formatter.format(parseISO(date, { in: utc }).getTime());
+  return (date) => formatter.format(parseISO(`${date}T00:00:00Z`));
 }
 
 const formatMonthDay = createDateFormatter({ month: 'short', day: 'numeric' });
