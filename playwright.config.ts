@@ -4,7 +4,7 @@ import { API_PORT, API_URL, APP_PORT, APP_URL, findChromium } from './e2e/suppor
 
 const exportDirectory = `dist/${APP_PORT}`;
 // A development bundle is slower, and adds React's warnings to the console check.
-const bundleFlag = process.env.E2E_DEVELOPMENT_BUNDLE ? '--dev' : '--no-minify';
+const bundleFlag = process.env.E2E_DEVELOPMENT_BUNDLE ? '--dev' : '';
 
 export default defineConfig({
   outputDir: `e2e/output/results-${APP_PORT}`,
@@ -39,7 +39,7 @@ export default defineConfig({
       gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
     },
     {
-      command: `npx expo export ${bundleFlag} --platform web --output-dir ${exportDirectory} dev && npx sirv dev/${exportDirectory} --host 127.0.0.1 --port ${APP_PORT} --quiet`,
+      command: `npx expo export ${bundleFlag} --no-minify --platform web --output-dir ${exportDirectory} dev && npx sirv dev/${exportDirectory} --host 127.0.0.1 --port ${APP_PORT} --quiet`,
       url: APP_URL,
       timeout: 600_000,
     },

@@ -3,9 +3,9 @@ import { test as baseTest, expect, type BrowserContext, type Page } from '@playw
 import type { TestUser } from './api';
 import { API_URL } from './environment';
 
-/** Chromium logs these for the failures that tests cause on purpose. */
-const NETWORK_FAILURE_PATTERN =
-  /Failed to load resource|WebSocket connection to|WebSocket is closed/;
+/** Logged for the network failures and the reduced motion that tests cause on purpose. */
+const EXPECTED_MESSAGE_PATTERN =
+  /Failed to load resource|WebSocket connection to|WebSocket is closed|Reduced motion setting/;
 const IPHONE_INSETS = { top: 47, bottom: 34 };
 
 interface PhoneOptions {
@@ -51,7 +51,7 @@ export const test = baseTest.extend<Fixtures>({
         page.on('pageerror', (error) => consoleProblems.push(error.message));
         page.on('console', (message) => {
           const isProblem = ['error', 'warning'].includes(message.type());
-          if (isProblem && !NETWORK_FAILURE_PATTERN.test(message.text())) {
+          if (isProblem && !EXPECTED_MESSAGE_PATTERN.test(message.text())) {
             consoleProblems.push(message.text());
           }
         });

@@ -71,6 +71,9 @@ export const avatarGradients: readonly GradientColors[] = [
   ['#BE185D', '#9333EA'],
   ['#047857', '#0E7490'],
   ['#C2410C', '#BE123C'],
+  ['#A16207', '#C2410C'],
+  ['#4D7C0F', '#047857'],
+  ['#475569', '#4338CA'],
 ];
 
 /** Solid fills that carry a white icon in both themes. */
