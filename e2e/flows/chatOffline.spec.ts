@@ -31,7 +31,7 @@ test('acceptance check 8: Chat offline', async ({ openApp }) => {
 
   await serverLink.disconnect();
   await submitMessage(jonasPage, 'On the metro');
-  await expect(jonasPage.getByText('Offline · 1 change')).toBeVisible();
+  await expect(jonasPage.getByRole('button', { name: 'Offline · 1 change' })).toBeVisible();
   await expect(jonasPage.getByText('Waiting to send')).toBeVisible();
   serverLink.reconnect();
 

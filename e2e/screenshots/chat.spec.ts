@@ -72,7 +72,7 @@ test('chats and a thread', async ({ openApp }) => {
   await getButton(page, 'More options').click();
   await captureScreen(page, 'chat-menu');
   await getButton(page, 'Dismiss').click({ position: { x: 20, y: 80 } });
-  await pressAndHold(page.getByText('example.com/van', { exact: true }));
+  await pressAndHold(page.getByTestId('message').filter({ hasText: 'example.com/van' }));
   await captureScreen(page, 'chat-message-menu');
   await getButton(page, 'Dismiss').click({ position: { x: 20, y: 80 } });
   await goBack(page);
@@ -156,4 +156,21 @@ test('loading, a failure and scrolling up', async ({ openApp }) => {
   await sendMessages(jonas, maya, ['Are you there?']);
   await expect(page.getByText('1 new')).toBeVisible();
   await captureScreen(page, 'chat-thread-scrolled-up');
+});
+
+test('chats loading and failing', async ({ openApp }) => {
+  let failRequests: () => void;
+  const failure = new Promise<void>((resolve) => (failRequests = resolve));
+  const page = await openApp(maya, {
+    prepare: (newPage) =>
+      newPage.route(/\/conversations\?/, (route) =>
+        failure.then(() => route.fulfill(SERVER_ERROR)),
+      ),
+  });
+  await openTab(page, 'Chats');
+  await captureScreen(page, 'chats-loading');
+
+  failRequests();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'chats-error');
 });

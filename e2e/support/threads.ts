@@ -7,6 +7,8 @@ import type { TestUser } from './api';
 import { API_URL } from './environment';
 import { expect, openTab } from './fixtures';
 
+const LONG_PRESS_DURATION_MS = 1_000;
+
 export const SERVER_ERROR = { status: 500, json: { code: 'internal_error', message: 'Injected' } };
 
 export function createNumberedBodies(first: number, last: number): string[] {
@@ -78,7 +80,7 @@ export async function submitComment(page: Page, body: string): Promise<void> {
 }
 
 export async function pressAndHold(target: Locator): Promise<void> {
-  await target.click({ delay: 700 });
+  await target.click({ delay: LONG_PRESS_DURATION_MS, position: { x: 10, y: 10 } });
 }
 
 /** The rendered messages from top to bottom. Recycled rows are in any order in the DOM. */

@@ -13,6 +13,7 @@ export interface OlderPage {
   exists: boolean;
   isLoading: boolean;
   hasFailed: boolean;
+  /** May be called while `isLoading`. */
   load: () => void;
 }
 

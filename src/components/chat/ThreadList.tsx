@@ -70,7 +70,7 @@ export function ThreadList<Item>({
   }
 
   function handleStartReached(): void {
-    if (olderPage.exists && !olderPage.isLoading) olderPage.load();
+    if (olderPage.exists) olderPage.load();
   }
 
   return (

@@ -8,6 +8,7 @@ import { ThreadSkeleton } from '@/components/chat/ThreadSkeleton';
 import { LoadErrorView } from '@/components/common/LoadErrorView';
 import { StatusView } from '@/components/common/StatusView';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useEndReachedHandler } from '@/hooks/useEndReachedHandler';
 import { selectCurrentUserId, useAppSelector, useComments, type CommentView } from '@/store';
 
 import { CommentRow } from './CommentRow';
@@ -23,6 +24,7 @@ export function CommentThread({ listRef, listId }: CommentThreadProps): JSX.Elem
   const nowMs = useCurrentTime();
   const query = useComments(listId);
   const { status } = query;
+  const loadOlderPage = useEndReachedHandler(query);
   const comments = useMemo(() => [...query.items].reverse(), [query.items]);
 
   if (comments.length === 0) {
@@ -60,7 +62,7 @@ export function CommentThread({ listRef, listId }: CommentThreadProps): JSX.Elem
         exists: query.hasNextPage || isFirstPageMissing,
         isLoading: query.isFetching,
         hasFailed: query.isError,
-        load: isFirstPageMissing ? query.refetch : query.fetchNextPage,
+        load: isFirstPageMissing ? query.refetch : loadOlderPage,
       }}
     />
   );

@@ -17,11 +17,6 @@ export const comments = {
     title: 'No comments yet',
     message: 'Ask a question or leave a note for everyone who can see this list.',
   },
-  unavailable: {
-    title: 'This list is no longer available',
-    message: 'It was deleted, or you no longer have access to it.',
-    action: 'Go back',
-  },
   offline: {
     title: "You're offline",
     message: 'Comments load when you reconnect. You can still write one.',

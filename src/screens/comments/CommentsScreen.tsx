@@ -24,11 +24,11 @@ export function CommentsScreen({ route, navigation }: RootScreenProps<'Comments'
         <ScreenHeader title={t('comments.title')} />
         <ThreadPlaceholder>
           <StatusView
-            icon="lock"
-            title={t('comments.unavailable.title')}
-            message={t('comments.unavailable.message')}
+            icon="eye-off"
+            title={t('tasks.list.unavailableTitle')}
+            message={t('tasks.list.unavailableMessage')}
             action={{
-              label: t('comments.unavailable.action'),
+              label: t('tasks.list.unavailableAction'),
               onPress: () => navigation.popToTop(),
             }}
           />
