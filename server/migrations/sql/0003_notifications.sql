@@ -159,11 +159,14 @@ BEGIN
     DELETE FROM notifications
     WHERE (actor_id, recipient_id)
             IN ((NEW.blocker_id, NEW.blocked_id), (NEW.blocked_id, NEW.blocker_id))
-        AND 2 > (
-            SELECT count(*) FROM memberships
-            WHERE memberships.list_id = notifications.list_id
-                AND memberships.user_id IN (NEW.blocker_id, NEW.blocked_id)
-        );
+        AND NOT are_both_members(list_id, NEW.blocker_id, NEW.blocked_id);
+
+    -- The blocked user's comments on the blocker's public lists are hidden from everyone.
+    DELETE FROM notifications USING lists
+    WHERE notifications.actor_id = NEW.blocked_id AND notifications.type = 'comment'
+        AND lists.id = notifications.list_id
+        AND lists.owner_id = NEW.blocker_id AND lists.visibility = 'public'
+        AND NOT are_both_members(lists.id, NEW.blocker_id, NEW.blocked_id);
     RETURN NULL;
 END $$;
 CREATE TRIGGER delete_blocked_notifications AFTER INSERT ON blocks

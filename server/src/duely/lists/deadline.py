@@ -81,9 +81,9 @@ async def apply_deadline_change(
                     "updated_at_ms": updated_at_ms,
                 },
             )
-        moved_tasks = list(result)
+        moved_tasks = list(result.all())
 
-    moved_task_ids = [task.id for task in moved_tasks]
+    moved_task_ids = [str(task.id) for task in moved_tasks]
     payload = NotificationPayload(
         list_id=locked_list.id,
         list_title=list_title,

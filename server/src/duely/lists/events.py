@@ -5,8 +5,8 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, select
 
 from duely.context import RequestContext
-from duely.lists.locking import LockedList, create_list_not_found_error, require_visible_list
-from duely.lists.models import ListModel, MembershipModel, Visibility
+from duely.lists.locking import LockedList, require_visible_list
+from duely.lists.models import Visibility
 from duely.lists.schemas import ListSubscription
 from duely.realtime.outbox import Audience
 from duely.realtime.rooms import get_list_room
@@ -14,12 +14,6 @@ from duely.realtime.schemas import OkAck
 from duely.realtime.server import SocketContext
 
 SELECT_FAVORITER_IDS = select(func.get_list_favoriter_ids(bindparam("list_id")))
-SELECT_VISIBILITY_AND_MEMBER_IDS = (
-    select(ListModel.visibility, func.array_agg(MembershipModel.user_id).label("member_ids"))
-    .join(MembershipModel)
-    .where(ListModel.id == bindparam("list_id"))
-    .group_by(ListModel.id)
-)
 
 
 def build_content_audience(
@@ -27,17 +21,6 @@ def build_content_audience(
 ) -> Audience:
     """A private list's room gets nothing, because a removed member may still be in it."""
     return Audience(member_ids, list_id if visibility is Visibility.PUBLIC else None)
-
-
-async def get_content_audience(context: RequestContext, list_id: UUID) -> Audience:
-    """The recipients of an event with content, for a write that does not lock the list."""
-    result = await context.connection.execute(
-        SELECT_VISIBILITY_AND_MEMBER_IDS, {"list_id": list_id}
-    )
-    row = result.first()
-    if row is None:
-        raise create_list_not_found_error(list_id)
-    return build_content_audience(list_id, row.visibility, row.member_ids)
 
 
 async def get_audience(context: RequestContext, locked_list: LockedList) -> Audience:

@@ -85,6 +85,7 @@ async def update_list(context: RequestContext, list_id: UUID, edit: ListUpdate) 
     )
     if result.rowcount == 0:
         raise ForbiddenError(f"only the owner may edit list {list_id}")
+    context.outbox.add_event(ListChanged(list_id=list_id, version=locked_list.version), audience)
 
     if "deadline" in merge.changes:
         await apply_deadline_change(
@@ -94,7 +95,6 @@ async def update_list(context: RequestContext, list_id: UUID, edit: ListUpdate) 
             list_title=merge.changes.get("title", locked_list.title),
             updated_at_ms=edit.updated_at_ms,
         )
-    context.outbox.add_event(ListChanged(list_id=list_id, version=locked_list.version), audience)
     result_json = await connection.scalars(
         SELECT_UPDATE_RESULT_JSON, {"list_id": list_id, "rejected_fields": merge.rejected_fields}
     )

@@ -38,7 +38,8 @@ class NotificationPayload(ApiModel):
     moved_task_count: int | None = None
     own_task_count: int | None = None
     """How many of the moved tasks are assigned to the recipient."""
-    moved_task_ids: list[UUID] | None = None
+    # Strings, because they are serialized once per member and UUID objects cost far more.
+    moved_task_ids: list[Annotated[str, Field(json_schema_extra={"format": "uuid"})]] | None = None
     """Null when more than 500 tasks moved, in which case treat every dated task as moved."""
 
 
