@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { createList, createUser, fetchList } from '../support/api';
 import {
   fetchDueDates,
@@ -11,6 +13,7 @@ import { expect, test } from '../support/fixtures';
 import { addTask, chooseMenuItem, getButton, getTaskRow, openList } from '../support/listDetail';
 
 const TITLE = 'Move to Lisbon';
+const MAX_TASKS_PER_REQUEST = 500;
 const ON_JUNE_1 = startClockOn('2027-06-01');
 
 let maya;
@@ -124,15 +127,20 @@ test('two shifts of 150 tasks add up and notify a member twice', async ({ openAp
   expect(await countDueChangeNotifications(maya)).toBe(0);
 });
 
-test('the confirmation scrolls to the last of 500 tasks', async ({ openApp }) => {
-  await createPlan({ tasks: buildDatedTasks(500) });
+test('the confirmation scrolls to the last of 3,000 tasks', async ({ openApp }) => {
+  const list = await createPlan({ tasks: [] });
+  const tasks = buildDatedTasks(3000).map((task) => ({ ...task, id: randomUUID() }));
+  for (let start = 0; start < tasks.length; start += MAX_TASKS_PER_REQUEST) {
+    const batch = tasks.slice(start, start + MAX_TASKS_PER_REQUEST);
+    await maya.api.post(`/lists/${list.id}/tasks`, { tasks: batch });
+  }
   const page = await openPlan(openApp);
   await stepDeadlineByWeeks(page, 1);
   await page.getByLabel('Box 1: from').hover();
 
   await expect(async () => {
     await page.mouse.wheel(0, 30_000);
-    await expect(page.getByLabel('Box 500: from Jun 2 to Jun 9')).toBeInViewport({ timeout: 500 });
+    await expect(page.getByLabel('Box 3000: from Jun 2 to Jun 9')).toBeInViewport({ timeout: 500 });
   }).toPass();
 
   await expect(getButton(page, 'Move dates')).toBeInViewport();

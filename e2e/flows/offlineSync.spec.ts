@@ -26,9 +26,10 @@ async function tickDuringFailure(openApp) {
 
 test('a cold start without the server opens on the cached lists and tasks', async ({ openApp }) => {
   await createList(maya, { tasks: [{ title: 'Book the van' }] });
-  const serverLink = createServerLink();
-  const page = await openApp(maya, { prepare: serverLink.install });
+  const page = await openApp(maya);
   await waitUntilStored(page, 'Book the van');
+  const serverLink = createServerLink();
+  await serverLink.install(page);
   await serverLink.disconnect();
 
   await page.reload();

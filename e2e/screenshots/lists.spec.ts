@@ -134,6 +134,24 @@ test('the deadline shift from Edit List', async ({ openApp }) => {
   await captureScreen(page, 'shift-done');
 });
 
+test('Edit List for a list deleted meanwhile', async ({ openApp }) => {
+  const list = await createList(maya);
+  const page = await openApp(maya);
+  await openList(page, TITLE);
+  await chooseMenuItem(page, 'Edit');
+  await maya.api.delete(`/lists/${list.id}`);
+  await expect(getButton(page, 'Save')).toBeHidden();
+  await captureScreen(page, 'list-form-unavailable');
+});
+
+test('an empty Agenda', async ({ openApp }) => {
+  await createList(maya, { tasks: [{ title: 'Book the van', dueDate: '2027-06-01' }] });
+  const page = await openApp(maya, ON_JUNE_1);
+  await getButton(page, 'Agenda: 1 due today').click();
+  await getCheckbox(page, 'Book the van').click();
+  await captureScreen(page, 'agenda-empty');
+});
+
 test('the deadline sheet', async ({ openApp }) => {
   await createLibrary();
   const page = await openApp(maya, ON_JUNE_1);
