@@ -2,27 +2,17 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import BigInteger, DateTime, Uuid, bindparam, case, delete, func, select, update
-from sqlalchemy.dialects.postgresql import insert
-
 from duely.context import RequestContext
 from duely.errors import ConflictError, ErrorCode, InvalidInputError
 from duely.field_timestamps import (
-    get_current_time,
-    get_field_timestamp,
     merge_fields,
-    set_field_timestamp,
 )
 from duely.lists.deadline import get_delta_days
 from duely.lists.events import build_content_audience
 from duely.lists.locking import LockedList, create_task_not_found_error, lock_list, lock_task_list
-from duely.lists.models import ListModel
 from duely.notifications.schemas import NotificationPayload, NotificationType
 from duely.notifications.service import notify_users
-from duely.sql import label_fields, match_any_id, select_json_array
-from duely.tasks.models import TaskModel
-from duely.tasks.positions import POSITION_STEP, move_task
-from duely.tasks.queries import TASK_COLUMNS, TASK_ORDER
+from duely.tasks.positions import move_task
 from duely.tasks.schemas import (
     MAX_TASKS_PER_LIST,
     TaskBatchUpdate,
@@ -31,57 +21,14 @@ from duely.tasks.schemas import (
     TaskUpdate,
     TaskUpdateResult,
 )
-
-LIST_ID = bindparam("parent_list_id", type_=Uuid)
-IS_IN_LIST = TaskModel.list_id == LIST_ID
-# IS NOT DISTINCT FROM cannot use an index, so PostgreSQL looks the tasks up by id instead of
-# comparing every task of a large list with every id.
-IS_SELECTED = match_any_id(TaskModel.id, "task_ids") & TaskModel.list_id.is_not_distinct_from(
-    LIST_ID
+from duely.tasks.statements import (
+    DELETE_TASKS,
+    INSERT_TASKS,
+    SELECT_CHANGE,
+    SELECT_EDITABLE_FIELDS,
+    SET_TASKS_DONE,
+    UPDATE_TASK,
 )
-IS_REQUESTED_TASK = TaskModel.id == bindparam("task_id")
-
-SELECT_LAST_POSITION = (
-    select(TaskModel.position).where(IS_IN_LIST).order_by(TaskModel.position.desc()).limit(1)
-)
-INSERT_TASKS = insert(TaskModel).on_conflict_do_nothing().returning(TaskModel.id)
-SELECT_EDITABLE_FIELDS = select(
-    TaskModel.title,
-    TaskModel.notes,
-    TaskModel.due_date,
-    TaskModel.assignee_id,
-    TaskModel.done,
-    TaskModel.field_timestamps,
-).where(IS_REQUESTED_TASK)
-UPDATE_TASK = update(TaskModel).where(IS_REQUESTED_TASK)
-DELETE_TASKS = delete(TaskModel).where(IS_SELECTED).returning(TaskModel.id)
-
-NEW_DONE = bindparam("new_done", type_=TaskModel.done.type)
-UPDATED_AT_MS = bindparam("updated_at_ms", type_=BigInteger)
-SET_TASKS_DONE = (
-    update(TaskModel)
-    .where(IS_SELECTED, get_field_timestamp(TaskModel.field_timestamps, "done") <= UPDATED_AT_MS)
-    .values(
-        done=NEW_DONE,
-        done_at=case(
-            (
-                NEW_DONE,
-                func.coalesce(
-                    TaskModel.done_at, bindparam("edit_time", type_=DateTime(timezone=True))
-                ),
-            )
-        ),
-        field_timestamps=set_field_timestamp(TaskModel.field_timestamps, "done", UPDATED_AT_MS),
-    )
-)
-
-SELECT_CHANGE = select(
-    *label_fields(
-        tasks=select_json_array(select(*TASK_COLUMNS).where(IS_SELECTED).order_by(*TASK_ORDER)),
-        task_count=ListModel.task_count,
-        done_count=ListModel.done_count,
-    )
-).where(ListModel.id == LIST_ID)
 
 
 async def queue_task_change(
@@ -117,21 +64,14 @@ async def create_tasks(
     context: RequestContext, list_id: UUID, new_tasks: list[TaskCreate]
 ) -> TaskChanged:
     """Append the tasks. A task that is already in the list stays as it is."""
-    connection = context.connection
     locked_list = await lock_list(context, list_id)
-    last_position = await connection.scalar(SELECT_LAST_POSITION, {"parent_list_id": list_id}) or 0
-    now = get_current_time()
+    for task in new_tasks:
+        task.assignee_id = resolve_assignee(locked_list, task.assignee_id)
     rows = [
-        {
-            **task.model_dump(),
-            "list_id": list_id,
-            "assignee_id": resolve_assignee(locked_list, task.assignee_id),
-            "done_at": now if task.done else None,
-            "position": last_position + number * POSITION_STEP,
-        }
+        {**task.model_dump(mode="json"), "number": number}
         for number, task in enumerate(new_tasks, start=1)
     ]
-    await connection.execute(INSERT_TASKS, rows)
+    await context.connection.execute(INSERT_TASKS, {"parent_list_id": list_id, "new_tasks": rows})
 
     change = await queue_task_change(context, locked_list, task_ids=[task.id for task in new_tasks])
     if len(change.tasks) < len(new_tasks):
