@@ -6,24 +6,27 @@ type Paging = Pick<PagedResult<unknown>, 'isFetching' | 'isFetchingNextPage' | '
 
 /**
  * Returns a list's `onEndReached`. A query ignores `fetchNextPage` during a refetch, and a list
- * reports its end only once, so the call is deferred until the refetch has finished.
+ * reports its end only once, so the call is repeated when the refetch has finished.
  */
 export function useEndReachedHandler({
   isFetching,
   isFetchingNextPage,
   fetchNextPage,
 }: Paging): () => void {
-  const isDeferred = useRef(false);
-  const fetchDeferredPage = useEffectEvent(fetchNextPage);
+  // Set on every call, because `isFetching` renders a frame after a refetch has started.
+  const isPageRequested = useRef(false);
+  const fetchRequestedPage = useEffectEvent(fetchNextPage);
 
   useEffect(() => {
-    if (isFetching || !isDeferred.current) return;
-    isDeferred.current = false;
-    fetchDeferredPage();
-  }, [isFetching]);
+    if (isFetchingNextPage) isPageRequested.current = false;
+    if (isFetching || !isPageRequested.current) return;
+    isPageRequested.current = false;
+    fetchRequestedPage();
+  }, [isFetching, isFetchingNextPage]);
 
   return () => {
-    isDeferred.current = isFetching && !isFetchingNextPage;
-    if (!isFetching) fetchNextPage();
+    if (isFetchingNextPage) return;
+    isPageRequested.current = true;
+    fetchNextPage();
   };
 }

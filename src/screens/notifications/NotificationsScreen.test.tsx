@@ -74,14 +74,21 @@ it('loads the next page when the end was reached during a refetch', async () => 
   const firstPage = { ...buildPage(notifications, 'next'), unreadCount: 100 };
   const { api, realtime } = await renderTab('Notifications');
   api.respond('GET /notifications', firstPage);
-  await screen.findAllByRole('button', { name: /^Unread/ });
+  const [row] = await screen.findAllByText('Jonas Lind');
   api.hold('GET /notifications');
-  await act(async () => realtime.emit('notification:read', { unreadCount: 100 }));
-  fireEvent(screen.getAllByRole('button', { name: /^Unread/ })[0], 'endReached');
+  await act(async () => realtime.emit('notification:read', { unreadCount: 0 }));
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Mark all read' })).not.toBeOnTheScreen(),
+  );
+  fireEvent(row, 'endReached');
 
   api.respond('GET /notifications', ({ params }) =>
     params.cursor ? { ...buildPage([]), unreadCount: 100 } : firstPage,
   );
 
-  await waitFor(() => expect(api.requests.at(-1)?.params.cursor).toBe('next'));
+  await waitFor(() =>
+    expect(api.getRequests('GET /notifications').map(({ params }) => params.cursor)).toContain(
+      'next',
+    ),
+  );
 });
