@@ -6,7 +6,7 @@ const PHONES = [
   { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
 ];
 /** A resize reaches React through observers, and lists measure their rows over further frames. */
-const LAYOUT_FRAME_COUNT = 10;
+const LAYOUT_FRAME_COUNT = 15;
 
 async function waitForLayout(page: Page): Promise<void> {
   await page.evaluate(async (frameCount) => {
@@ -23,6 +23,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const { viewport, insets } of PHONES) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(viewport);
+    // A render during the theme switch reads the media query, and Chromium then drops its event.
+    await waitForLayout(page);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await waitForLayout(page);
