@@ -18,9 +18,13 @@ export const editTask = weakMapMemoize(
 
 export const updateTask: MutationDefinition<Args> = {
   applyToList: (list, { args: { taskId, changes }, updatedAt }) =>
-    updateTasks(list, (tasks) =>
-      tasks.map((task) => (task.id === taskId ? editTask(task, changes, updatedAt) : task)),
-    ),
+    updateTasks(list, (tasks) => {
+      const editedTasks = [...tasks];
+      const index = editedTasks.findIndex((task) => task.id === taskId);
+      const task = editedTasks[index];
+      if (task) editedTasks[index] = editTask(task, changes, updatedAt);
+      return editedTasks;
+    }),
 
   send: ({ request }, { args: { taskId, changes }, updatedAt }) =>
     request<TaskUpdateResult>({
