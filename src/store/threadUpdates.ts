@@ -1,3 +1,5 @@
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+
 import type { Message, User } from '@/services/api/types';
 
 import type { Thread } from './models';
@@ -33,8 +35,9 @@ export function mergeMessages(thread: Thread, newMessages: Message[]): Thread {
   const messagesById = new Map(thread.messages.map((message) => [message.id, message]));
   for (const message of newMessages) {
     const cached = messagesById.get(message.id);
-    // Only `readAt` ever changes, and a late copy must not clear it.
-    if (!cached || (message.readAt && !cached.readAt)) messagesById.set(message.id, message);
+    // A moderator can replace `body`. A late copy must not clear `readAt`.
+    const readAt = cached?.readAt ?? message.readAt;
+    messagesById.set(message.id, copyWithStructuralSharing(cached, { ...message, readAt }));
   }
   const messages = [...messagesById.values()].sort((left, right) => left.sequence - right.sequence);
   return {

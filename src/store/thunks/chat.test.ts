@@ -132,6 +132,17 @@ describe('missed messages', () => {
   });
 });
 
+describe('a cached message', () => {
+  it('takes the text that a moderator has replaced it with', async () => {
+    const app = createThread(1);
+    app.api.respond(MESSAGES_ROUTE, buildPage([{ ...buildNumbered(1), body: 'Removed' }]));
+
+    await app.store.dispatch(fetchNewestMessages(JONAS.id));
+
+    expect(getMessages(app)).toMatchObject([{ body: 'Removed' }]);
+  });
+});
+
 describe('read state', () => {
   it('counts a repeated event once', () => {
     const { store, realtime } = createThread(1);
