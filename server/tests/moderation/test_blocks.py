@@ -131,6 +131,18 @@ async def test_blocked_users_comments_are_hidden_from_the_blocker(maya, jonas, p
     assert await get_comment_bodies(priya, todo_list) == ["Hi"]
 
 
+async def test_comment_page_counts_only_what_its_reader_sees(maya, jonas, priya):
+    todo_list = await create_public_list(priya)
+    await create_comment(jonas, todo_list)
+    await create_comment(priya, todo_list)
+    await block_user(maya, jonas)
+
+    path = f"/lists/{todo_list['id']}/comments?limit=1"
+    counts = [(await user.get(path)).json()["commentCount"] for user in (maya, priya)]
+
+    assert counts == [1, 2]
+
+
 async def test_blocked_users_comments_are_hidden_on_the_blockers_public_list(maya, jonas, priya):
     todo_list = await create_public_list(maya)
     await create_comment(jonas, todo_list)

@@ -30,6 +30,7 @@ export type TaskChange = Schemas['TaskChanged'];
 export type TaskUpdateResult = Schemas['TaskUpdateResult'];
 
 export type Comment = Schemas['Comment'];
+export type CommentPage = Schemas['CommentPage'];
 export type ReactionValue = Schemas['ReactionUpdate']['value'];
 export type ReactionResult = Schemas['ReactionResult'];
 export type ReactionTotals = Omit<ReactionResult, 'myReaction'>;

@@ -7,13 +7,16 @@ import {
   selectUnreadNotificationCount,
   toggleListReaction,
 } from '@/store';
-import { buildNotification, JONAS, MAYA } from '@/testing/fixtures';
+import { buildComment, buildNotification, buildPage, JONAS, MAYA } from '@/testing/fixtures';
 import { advanceTime, LIST } from '@/testing/storeScenarios';
 import { createTestStore, type TestStore } from '@/testing/testStore';
 
 import { pushReceived } from '../actions';
+import { commentsApi } from '../queries/comments';
 
 jest.useFakeTimers();
+
+const COMMENTS_ROUTE = 'GET /lists/list/comments';
 
 const getList = ({ store }: TestStore) => selectList(store.getState(), LIST.id);
 
@@ -70,17 +73,26 @@ describe('reactions', () => {
 });
 
 describe('comment:changed', () => {
-  it("sets the count for another user's comment", () => {
+  it("fetches the user's own count after another user's comment", async () => {
     const app = createTestStore({ lists: [LIST] });
+    app.api.respond(COMMENTS_ROUTE, { ...buildPage([]), commentCount: 4 });
 
-    app.realtime.emit('comment:changed', {
-      listId: LIST.id,
-      commentId: 'other',
-      commentCount: 4,
-      isDeleted: false,
-    });
+    app.realtime.emit('comment:changed', { listId: LIST.id, commentId: 'other', isDeleted: false });
+    await advanceTime();
 
     expect(getList(app)?.commentCount).toBe(4);
+  });
+
+  it("lowers the unread count by a deleted comment's notification", async () => {
+    const { store, api, realtime } = createTestStore({ lists: [LIST] });
+    api.respond('GET /notifications', { ...buildPage([]), unreadCount: 1 });
+    await advanceTime();
+    api.respond('GET /notifications', { ...buildPage([]), unreadCount: 0 });
+
+    realtime.emit('comment:changed', { listId: LIST.id, commentId: 'other', isDeleted: true });
+    await advanceTime();
+
+    expect(selectUnreadNotificationCount(store.getState())).toBe(0);
   });
 
   it('does not count a queued comment twice', async () => {
@@ -88,15 +100,28 @@ describe('comment:changed', () => {
     app.store.dispatch(createComment(LIST.id, 'Hello'));
     await advanceTime();
     const commentId = String(app.api.getRequests('POST /lists/list/comments')[0]?.body?.id);
+    app.api.respond(COMMENTS_ROUTE, { ...buildPage([]), commentCount: 1 });
 
-    app.realtime.emit('comment:changed', {
-      listId: LIST.id,
-      commentId,
-      commentCount: 1,
-      isDeleted: false,
-    });
+    app.realtime.emit('comment:changed', { listId: LIST.id, commentId, isDeleted: false });
+    await advanceTime();
 
     expect(getList(app)?.commentCount).toBe(1);
+  });
+});
+
+describe('list:changed', () => {
+  it('removes the comments of a deleted account from an open thread', async () => {
+    const { store, api, realtime } = createTestStore({ lists: [LIST] });
+    const { getComments } = commentsApi.endpoints;
+    api.respond(COMMENTS_ROUTE, buildPage([buildComment()]));
+    void store.dispatch(getComments.initiate(LIST.id));
+    await advanceTime();
+    api.respond(COMMENTS_ROUTE, buildPage([]));
+
+    realtime.emit('list:changed', { listId: LIST.id, version: 2 });
+    await advanceTime();
+
+    expect(getComments.select(LIST.id)(store.getState()).data?.pages).toEqual([buildPage([])]);
   });
 });
 

@@ -6,18 +6,25 @@ import { baseApi } from '../queries/baseApi';
 import { selectMutations } from '../selectors/queue';
 import { selectCurrentUserId } from '../selectors/session';
 import { conversationEvicted, messageReceived, messagesRead } from '../slices/chat';
-import { listCountsReceived, taskChangeReceived } from '../slices/lists';
+import { taskChangeReceived } from '../slices/lists';
 import { unreadNotificationCountReceived } from '../slices/session';
 import { relationshipsReceived } from '../slices/social';
 import { getLastSequence } from '../threadUpdates';
 import { syncChats } from '../thunks/chatSync';
-import { fetchList } from '../thunks/listSync';
-import { fetchUnreadNotificationCount } from '../thunks/notifications';
+import { fetchCommentCount, fetchList } from '../thunks/listSync';
+import { refetchNotifications } from '../thunks/notifications';
 import { receiveReactionTotals } from '../thunks/queryCache';
 import type { AppStore } from '../types';
 
 export function createServerEventHandlers({ dispatch, getState }: AppStore): ServerEventHandlers {
   const { invalidateTags } = baseApi.util;
+
+  /** Ignores the event's version: a favorite set on another phone does not increment it. */
+  function refetchList({ listId }: { listId: string }): void {
+    void dispatch(fetchList(listId));
+    // An account's deletion removes comments, and members and visibility decide what a block hides.
+    dispatch(invalidateTags([{ type: 'Comments', id: listId }]));
+  }
 
   return {
     'task:changed'(change) {
@@ -28,19 +35,20 @@ export function createServerEventHandlers({ dispatch, getState }: AppStore): Ser
       else if (!isOnlyFeedCard) void dispatch(fetchList(change.listId));
     },
 
-    // Refetches whatever the version: a favorite set on another phone does not increment it.
-    'list:changed': ({ listId }) => void dispatch(fetchList(listId)),
+    'list:changed': refetchList,
+    'member:changed': refetchList,
 
-    'member:changed': ({ listId }) => void dispatch(fetchList(listId)),
+    'comment:changed'({ listId, commentId, isDeleted }) {
+      // The comment's notifications are deleted with it.
+      if (isDeleted) dispatch(refetchNotifications());
 
-    'comment:changed'({ listId, commentId, commentCount }) {
       // The queue still adds its own comment to the count, and refetches once that is confirmed.
       const isQueued = selectMutations(getState()).some(
         ({ type, args }) =>
           (type === 'createComment' || type === 'deleteComment') && args.commentId === commentId,
       );
       if (isQueued) return;
-      dispatch(listCountsReceived({ listId, fields: { commentCount } }));
+      void dispatch(fetchCommentCount(listId));
       dispatch(invalidateTags([{ type: 'Comments', id: listId }]));
     },
 
@@ -61,8 +69,8 @@ export function createServerEventHandlers({ dispatch, getState }: AppStore): Ser
 
     'conversation:deleted'({ conversationId }) {
       dispatch(conversationEvicted(conversationId));
-      dispatch(invalidateTags(['Notifications', 'Profile']));
-      void dispatch(fetchUnreadNotificationCount());
+      dispatch(invalidateTags(['Profile']));
+      dispatch(refetchNotifications());
     },
 
     'notification:new'({ notification, shouldPush, unreadCount }) {

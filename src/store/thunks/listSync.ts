@@ -1,4 +1,4 @@
-import type { ListDetail, ListSummary, Page } from '@/services/api/types';
+import type { CommentPage, ListDetail, ListSummary, Page } from '@/services/api/types';
 
 import { readConsistently } from '../consistentRead';
 import { isInLibrary } from '../listUpdates';
@@ -6,6 +6,7 @@ import { baseApi } from '../queries/baseApi';
 import { selectIsCreationQueued } from '../selectors/queue';
 import {
   libraryStatusChanged,
+  listCountsReceived,
   listEvicted,
   listFetchFailed,
   listFetchStarted,
@@ -14,7 +15,7 @@ import {
 } from '../slices/lists';
 import type { AppThunk, RootState } from '../types';
 import { ignoreNotFound, runRefetch, type Attempt } from './fetching';
-import { fetchUnreadNotificationCount } from './notifications';
+import { refetchNotifications } from './notifications';
 
 const CONCURRENT_FETCH_COUNT = 4;
 
@@ -23,9 +24,9 @@ function evictList(listId: string): AppThunk {
     const wasCached = listId in getState().lists.byId;
     dispatch(listEvicted(listId));
     if (!wasCached) return;
+    dispatch(baseApi.util.invalidateTags(['Profile']));
     // The list's notifications are deleted with it, and no event says so.
-    dispatch(baseApi.util.invalidateTags(['Notifications', 'Profile']));
-    void dispatch(fetchUnreadNotificationCount());
+    dispatch(refetchNotifications());
   };
 }
 
@@ -56,6 +57,22 @@ export function fetchList(listId: string): AppThunk<Attempt> {
     }
 
     return dispatch(runRefetch(`list/${listId}`, refetch, () => dispatch(listFetchFailed(listId))));
+  };
+}
+
+/** The count depends on the user's blocks, so no event carries it. */
+export function fetchCommentCount(listId: string): AppThunk<Attempt> {
+  return (dispatch, getState, { apiClient }) => {
+    async function refetch(): Promise<void> {
+      const request = { url: `/lists/${listId}/comments`, params: { limit: 1 } };
+      const page = await readConsistently<CommentPage>(apiClient, getState, request).catch(
+        ignoreNotFound,
+      );
+      if (!page) return;
+      dispatch(listCountsReceived({ listId, fields: { commentCount: page.commentCount } }));
+    }
+
+    return dispatch(runRefetch(`commentCount/${listId}`, refetch));
   };
 }
 

@@ -1,6 +1,7 @@
 import type { NotificationPage } from '@/services/api/types';
 import type { NotificationPermission } from '@/services/types';
 
+import { baseApi } from '../queries/baseApi';
 import { notificationPermissionChanged } from '../slices/device';
 import { unreadNotificationCountReceived } from '../slices/session';
 import type { AppThunk } from '../types';
@@ -15,6 +16,14 @@ export function fetchUnreadNotificationCount(): AppThunk<Attempt> {
         dispatch(unreadNotificationCountReceived(unreadCount));
       }),
     );
+}
+
+/** Refetches the feed and the unread count. */
+export function refetchNotifications(): AppThunk {
+  return (dispatch) => {
+    dispatch(baseApi.util.invalidateTags(['Notifications']));
+    void dispatch(fetchUnreadNotificationCount());
+  };
 }
 
 export function requestNotificationPermission(): AppThunk<Promise<NotificationPermission>> {

@@ -23,7 +23,8 @@ class Comment(ApiModel):
 
 
 class CommentPage(Page[Comment]):
-    pass
+    comment_count: int
+    """The comments that the caller sees, on all pages."""
 
 
 class CommentCreate(ApiModel):
@@ -32,11 +33,10 @@ class CommentCreate(ApiModel):
 
 
 class CommentChanged(ServerEvent):
-    """Carries no text, because a block can hide it from a recipient: the app refetches."""
+    """Carries no text and no count, because both depend on the recipient's blocks."""
 
     event_name = "comment:changed"
 
     list_id: UUID
     comment_id: UUID
-    comment_count: int
     is_deleted: bool

@@ -9,7 +9,7 @@ from duely.comments.queries import VISIBLE_COMMENT_COUNT
 from duely.comments.schemas import Comment, CommentChanged, CommentCreate, CommentPage
 from duely.context import RequestContext
 from duely.errors import ConflictError, ForbiddenError
-from duely.lists.locking import require_visible_list
+from duely.lists.locking import create_list_not_found_error
 from duely.lists.models import ListModel
 from duely.moderation.enforcement import translate_block_refusal
 from duely.notifications.schemas import NotificationPayload, NotificationType, create_excerpt
@@ -51,20 +51,19 @@ SELECT_BLOCKED_USER_IDS = select(func.get_blocked_user_ids())
 
 
 async def get_comments(context: RequestContext, list_id: UUID, page: PageRequest) -> CommentPage:
-    await require_visible_list(context, list_id)
-    return await THREAD.fetch_page(context.connection, page, {"list_id": list_id})
+    parameters = {"list_id": list_id}
+    comment_count = await context.connection.scalar(SELECT_COMMENT_COUNT, parameters)
+    if comment_count is None:
+        raise create_list_not_found_error(list_id)
+    return await THREAD.fetch_page(
+        context.connection, page, parameters, comment_count=comment_count
+    )
 
 
-async def queue_comment_change(
+def queue_comment_change(
     context: RequestContext, parent_list: VisibleList, comment_id: UUID, *, is_deleted: bool
 ) -> None:
-    result = await context.connection.execute(SELECT_COMMENT_COUNT, {"list_id": parent_list.id})
-    event = CommentChanged(
-        list_id=parent_list.id,
-        comment_id=comment_id,
-        comment_count=result.scalar_one(),
-        is_deleted=is_deleted,
-    )
+    event = CommentChanged(list_id=parent_list.id, comment_id=comment_id, is_deleted=is_deleted)
     context.outbox.add_event(event, parent_list.audience)
 
 
@@ -93,7 +92,7 @@ async def create_comment(context: RequestContext, list_id: UUID, comment: Commen
             INSERT_COMMENT, dict(comment, list_id=list_id, author_id=context.user_id)
         )
     if inserted_id is not None:
-        await queue_comment_change(context, parent_list, comment.id, is_deleted=False)
+        queue_comment_change(context, parent_list, comment.id, is_deleted=False)
         await notify_members(context, parent_list, comment)
 
     result = await connection.execute(
@@ -110,4 +109,4 @@ async def delete_comment(context: RequestContext, comment_id: UUID) -> None:
     result = await context.connection.execute(DELETE_COMMENT, {"comment_id": comment_id})
     if result.rowcount == 0:
         raise ForbiddenError(f"only the author may delete comment {comment_id}")
-    await queue_comment_change(context, comment.parent_list, comment_id, is_deleted=True)
+    queue_comment_change(context, comment.parent_list, comment_id, is_deleted=True)
