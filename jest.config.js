@@ -26,6 +26,8 @@ function createScreenProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
+    // React's scheduler needs the real setImmediate.
+    fakeTimers: { enableGlobally: true, doNotFake: ['setImmediate'] },
     transformIgnorePatterns: [`node_modules/(?!${esModulePackages.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/src/testing/setupScreens.tsx'],

@@ -6,6 +6,9 @@ import type { RootStackParamList, TabParamList } from '@/navigation/routes';
 
 import { createTestStore, type TestStore } from './testStore';
 
+/** Covers the store's start-up, the tab view's first timer and FlashList's first frames. */
+const FIRST_LAYOUT_DURATION_MS = 100;
+
 type Route = {
   [Name in keyof RootStackParamList]: { name: Name; params?: RootStackParamList[Name] };
 }[keyof RootStackParamList];
@@ -16,8 +19,7 @@ async function renderRoutes(routes: Route[], testStore: TestStore): Promise<Test
       <NavigationRoot initialState={{ routes }} />
     </AppProviders>,
   );
-  // Lets the store's start-up promises settle inside act.
-  await act(async () => {});
+  await act(() => jest.advanceTimersByTimeAsync(FIRST_LAYOUT_DURATION_MS));
   return testStore;
 }
 
