@@ -42,6 +42,7 @@ export const errors = {
     refused_one: "Your change wasn't saved. {{reason}}",
     refused_other: "{{count, number}} changes weren't saved. {{reason}}",
     taskGone: '“{{title}}” was deleted.',
+    copyComment: 'Copy text',
     listGone: 'That list is no longer available.',
     editLost: 'A newer change to “{{title}}” was kept instead of yours.',
     storageFailed: "Couldn't save to this phone. Check its free space.",

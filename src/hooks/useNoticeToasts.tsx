@@ -1,4 +1,5 @@
-import { showToast } from '@/components/common/toast';
+import { copyText } from '@/components/chat/textActions';
+import { showToast, ToastAction } from '@/components/common/toast';
 import { t } from '@/i18n';
 import { describeError } from '@/i18n/describeErrors';
 import { selectList, useAppStore, useNoticeListener, type Notice, type RootState } from '@/store';
@@ -28,7 +29,14 @@ export function useNoticeToasts(): void {
       case 'refused': {
         const reason = describeRefusalReason(notice, store.getState());
         const message = t('errors.notices.refused', { count: notice.refusedCount, reason });
-        return showToast({ message, tone: 'error', durationMs: REFUSAL_DURATION_MS });
+        const { mutation } = notice;
+        const action = mutation.type === 'createComment' && (
+          <ToastAction
+            label={t('errors.notices.copyComment')}
+            onPress={() => copyText(mutation.args.body)}
+          />
+        );
+        return showToast({ message, tone: 'error', action, durationMs: REFUSAL_DURATION_MS });
       }
       case 'editLost': {
         const message = t('errors.notices.editLost', { title: notice.mutation.subject });
