@@ -5,7 +5,7 @@ import { API_URL } from './environment';
 
 /** Logged for the network failures and the reduced motion that tests cause on purpose. */
 const EXPECTED_MESSAGE_PATTERN =
-  /Failed to load resource|WebSocket connection to|WebSocket is closed|Reduced motion setting/;
+  /Failed to load resource|WebSocket connection to|WebSocket is (already in CLOSING|closed)|Reduced motion setting/;
 const IPHONE_INSETS = { top: 47, bottom: 34 };
 
 interface PhoneOptions {
