@@ -13,7 +13,7 @@ from duely.comments.schemas import CommentChanged
 from duely.idempotency import IDEMPOTENCY_KEY_HEADER, MAX_IDEMPOTENCY_KEY_LENGTH
 from duely.lists.schemas import ListChanged, ListSubscription, MemberChanged
 from duely.notifications.schemas import NotificationNew, NotificationRead
-from duely.reactions.schemas import ReactionChanged
+from duely.reactions.schemas import ReactionChanged, ReactionSaved
 from duely.realtime.schemas import ErrorAck, OkAck, SocketAuth
 from duely.schemas import ApiModel
 from duely.tasks.schemas import TaskChanged
@@ -31,6 +31,7 @@ SOCKET_PAYLOADS: list[tuple[type[ApiModel], JsonSchemaMode]] = [
     (MemberChanged, "serialization"),
     (CommentChanged, "serialization"),
     (ReactionChanged, "serialization"),
+    (ReactionSaved, "serialization"),
     (MessageNew, "serialization"),
     (MessageRead, "serialization"),
     (ConversationDeleted, "serialization"),

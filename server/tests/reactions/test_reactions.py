@@ -173,11 +173,20 @@ async def test_revisions_order_concurrent_totals(target, maya, create_user, conn
     assert [event["upCount"] for event in events] == [1, 2, 3, 4, 5, 6]
 
 
-async def test_viewer_receives_the_reacting_user_and_value(target, jonas, priya, connect_socket):
+async def test_viewer_receives_only_the_totals(target, jonas, priya, connect_socket):
     socket = await connect_socket(priya)
     await socket.call("list:join", {"listId": target.todo_list["id"]})
 
     result = await target.set_reaction(jonas, -1)
 
     del result["myReaction"]
-    assert await socket.wait_for("reaction:changed") == {**result, "userId": jonas.id, "value": -1}
+    assert await socket.get_events("reaction:changed") == [result]
+    assert await socket.get_events("reaction:saved") == []
+
+
+async def test_reaction_reaches_the_users_other_device(target, jonas, connect_socket):
+    socket = await connect_socket(jonas)
+
+    result = await target.set_reaction(jonas, -1)
+
+    assert await socket.get_events("reaction:saved") == [result]

@@ -33,7 +33,7 @@ export type Comment = Schemas['Comment'];
 export type CommentPage = Schemas['CommentPage'];
 export type ReactionValue = Schemas['ReactionUpdate']['value'];
 export type ReactionResult = Schemas['ReactionResult'];
-export type ReactionTotals = Omit<ReactionResult, 'myReaction'>;
+export type ReactionTotals = Schemas['ReactionChanged'];
 
 export type Conversation = Schemas['Conversation'];
 export type Message = Schemas['Message'];
@@ -58,6 +58,7 @@ export type ServerEvents = {
   'member:changed': Schemas['MemberChanged'];
   'comment:changed': Schemas['CommentChanged'];
   'reaction:changed': Schemas['ReactionChanged'];
+  'reaction:saved': Schemas['ReactionSaved'];
   'message:new': Schemas['MessageNew'];
   'message:read': Schemas['MessageRead'];
   'conversation:deleted': Schemas['ConversationDeleted'];

@@ -1,13 +1,13 @@
 import { addListener } from '@reduxjs/toolkit';
 
-import type { ServerEvents } from '@/services/api/types';
+import type { ReactionTotals } from '@/services/api/types';
 import {
   createComment,
   selectList,
   selectUnreadNotificationCount,
   toggleListReaction,
 } from '@/store';
-import { buildComment, buildNotification, buildPage, JONAS, MAYA } from '@/testing/fixtures';
+import { buildComment, buildNotification, buildPage } from '@/testing/fixtures';
 import { advanceTime, LIST } from '@/testing/storeScenarios';
 import { createTestStore, type TestStore } from '@/testing/testStore';
 
@@ -20,19 +20,9 @@ const COMMENTS_ROUTE = 'GET /lists/list/comments';
 
 const getList = ({ store }: TestStore) => selectList(store.getState(), LIST.id);
 
-function buildReaction(
-  fields: Partial<ServerEvents['reaction:changed']>,
-): ServerEvents['reaction:changed'] {
+function buildTotals(fields: Partial<ReactionTotals> = {}): ReactionTotals {
   const target = { listId: LIST.id, targetType: 'list', targetId: LIST.id } as const;
-  return {
-    ...target,
-    upCount: 1,
-    downCount: 0,
-    revision: 1,
-    userId: JONAS.id,
-    value: 1,
-    ...fields,
-  };
+  return { ...target, upCount: 1, downCount: 0, revision: 1, ...fields };
 }
 
 describe('reactions', () => {
@@ -48,24 +38,31 @@ describe('reactions', () => {
     expect(getList(app)).toMatchObject(expectedFields);
   });
 
-  it.each([
-    ["another user's event adds to", JONAS.id, 2],
-    ['its own event does not double', MAYA.id, 1],
-  ])('%s a queued thumb', (_name, userId, upCount) => {
+  it("add a queued thumb to another user's", () => {
     const app = createTestStore({ lists: [LIST] });
     app.store.dispatch(toggleListReaction(LIST.id, 1));
 
-    app.realtime.emit('reaction:changed', buildReaction({ userId }));
+    app.realtime.emit('reaction:changed', buildTotals());
 
-    expect(getList(app)).toMatchObject({ upCount, myReaction: 1 });
+    expect(getList(app)).toMatchObject({ upCount: 2, myReaction: 1 });
+  });
+
+  it('count a queued thumb once when its events arrive before the response', () => {
+    const app = createTestStore({ lists: [LIST] });
+    app.store.dispatch(toggleListReaction(LIST.id, 1));
+
+    app.realtime.emit('reaction:saved', { ...buildTotals(), myReaction: 1 });
+    app.realtime.emit('reaction:changed', buildTotals());
+
+    expect(getList(app)).toMatchObject({ upCount: 1, myReaction: 1 });
   });
 
   it('keep the newest totals when an older response arrives later', async () => {
     const app = createTestStore({ lists: [LIST] });
     app.store.dispatch(toggleListReaction(LIST.id, 1));
-    app.realtime.emit('reaction:changed', buildReaction({ upCount: 2, revision: 2 }));
+    app.realtime.emit('reaction:changed', buildTotals({ upCount: 2, revision: 2 }));
 
-    app.api.respond('PUT /lists/list/reaction', { ...buildReaction({}), myReaction: 1 });
+    app.api.respond('PUT /lists/list/reaction', { ...buildTotals(), myReaction: 1 });
     await advanceTime();
 
     expect(getList(app)).toMatchObject({ upCount: 2, myReaction: 1 });

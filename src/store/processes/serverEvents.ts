@@ -52,10 +52,8 @@ export function createServerEventHandlers({ dispatch, getState }: AppStore): Ser
       dispatch(invalidateTags([{ type: 'Comments', id: listId }]));
     },
 
-    'reaction:changed'(event) {
-      const isOwn = event.userId === selectCurrentUserId(getState());
-      dispatch(receiveReactionTotals(event, isOwn ? event.value : undefined));
-    },
+    'reaction:changed': (totals) => dispatch(receiveReactionTotals(totals, undefined)),
+    'reaction:saved': (result) => dispatch(receiveReactionTotals(result, result.myReaction)),
 
     'message:new'({ message }) {
       const isOwn = message.senderId === selectCurrentUserId(getState());

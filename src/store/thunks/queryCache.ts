@@ -64,7 +64,7 @@ export function applyToQueryCache(mutation: Mutation): AppThunk {
   };
 }
 
-/** `myReaction` is undefined when the totals come from another user's reaction. */
+/** `myReaction` is undefined when the totals do not say who reacted. */
 export function receiveReactionTotals(
   { listId, targetType, targetId, upCount, downCount, revision }: ReactionTotals,
   myReaction: ReactionValue | null | undefined,

@@ -40,8 +40,12 @@ class ReactionResult(ReactionTotals):
 
 
 class ReactionChanged(ReactionTotals, ServerEvent):
+    """Does not name who reacted: only the target's author is told, by a notification."""
+
     event_name = "reaction:changed"
 
-    user_id: UUID
-    value: ReactionValue | None
-    """The reaction of `userId`. Null when it was removed."""
+
+class ReactionSaved(ReactionResult, ServerEvent):
+    """Goes to the reacting user's own devices, ahead of `reaction:changed`."""
+
+    event_name = "reaction:saved"

@@ -16,10 +16,12 @@ from duely.reactions.models import ReactionModel
 from duely.reactions.schemas import (
     ReactionChanged,
     ReactionResult,
+    ReactionSaved,
     ReactionTargetType,
     ReactionTotals,
     ReactionValue,
 )
+from duely.realtime.outbox import Audience
 
 INSERT_REACTION = insert(ReactionModel)
 UPSERT_REACTION = INSERT_REACTION.on_conflict_do_update(
@@ -108,8 +110,10 @@ async def set_reaction(
     is_changed = await write_reaction(context, target, value)
     totals = await get_totals(context, target)
     if is_changed:
-        event = ReactionChanged(**dict(totals), user_id=context.user_id, value=value)
-        context.outbox.add_event(event, target.parent_list.audience)
+        # First, or a device would add its still queued reaction to totals that include it.
+        own_event = ReactionSaved(**dict(totals), my_reaction=value)
+        context.outbox.add_event(own_event, Audience([context.user_id]))
+        context.outbox.add_event(ReactionChanged(**dict(totals)), target.parent_list.audience)
         if value is not None:
             await notify_author(context, target, value)
     return ReactionResult(**dict(totals), my_reaction=value)
