@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from tests.support.factories import (
@@ -7,6 +9,7 @@ from tests.support.factories import (
     generate_id,
     get_list,
     read_json,
+    update_list,
     update_task,
 )
 
@@ -83,3 +86,19 @@ async def test_copy_shifted_out_of_range_creates_nothing(maya):
 
     assert response.json()["code"] == "shift_out_of_range"
     assert len(read_json(await maya.get("/lists"))["items"]) == 1
+
+
+async def test_copy_during_shifts_keeps_the_distance_to_the_deadline(maya, jonas):
+    source = await create_list(maya, [jonas], deadline="2027-06-10")
+    await create_task(maya, source, dueDate="2027-06-10")
+
+    async def shift_repeatedly():
+        for day in range(11, 21):
+            await update_list(maya, source, deadline=f"2027-06-{day}")
+
+    async def copy_repeatedly():
+        return [read_json(await post_copy(jonas, source, deadline="2027-08-01")) for _ in range(10)]
+
+    _, copies = await asyncio.gather(shift_repeatedly(), copy_repeatedly())
+
+    assert {copy["tasks"][0]["dueDate"] for copy in copies} == {"2027-08-01"}

@@ -1,4 +1,4 @@
-"""Comments and reactions lock their list without incrementing its version.
+"""Comments, reactions and copies lock their list without incrementing its version.
 
 The lock keeps the audience of their events valid until the commit, and orders their totals.
 """

@@ -2,9 +2,9 @@ from uuid import UUID
 
 from sqlalchemy import Uuid, bindparam, func, insert, select
 
+from duely.comments.locking import lock_visible_list
 from duely.context import RequestContext
 from duely.lists.deadline import SHIFTED_DUE_DATE, get_delta_days, report_shift_out_of_range
-from duely.lists.locking import create_list_not_found_error
 from duely.lists.models import ListModel
 from duely.lists.schemas import ListCopy, ListCreate
 from duely.lists.service import create_list
@@ -32,11 +32,10 @@ COPY_TASKS = insert(TaskModel).from_select(
 async def copy_list(context: RequestContext, source_id: UUID, copy: ListCopy) -> None:
     """Create a private list of the caller's, with the source's tasks unticked and unassigned."""
     await context.enforce_rate_limit(RateLimit.COPY)
+    # The deadline and the due dates are read separately, so no shift may commit in between.
+    await lock_visible_list(context, source_id)
     result = await context.connection.execute(SELECT_SOURCE, {"source_id": source_id})
-    source = result.mappings().first()
-    if source is None:
-        raise create_list_not_found_error(source_id)
-
+    source = result.mappings().one()
     new_list = ListCreate.model_validate({**source, **copy.model_dump(exclude_unset=True)})
     if await create_list(context, new_list):
         delta_days = get_delta_days(source["deadline"], new_list.deadline) or 0
