@@ -13,6 +13,8 @@ async def search_handles(user, query):
     [
         ("Sam_", ["sam_1"]),
         (" @sam_1 ", ["sam_1"]),
+        ("\u202a@sam_1\u202c\u200b", ["sam_1"]),
+        ("\uff20\uff53am_1", ["sam_1"]),
         ("sam", ["sam_1", "samx1"]),
         ("%", []),
         ("_", []),

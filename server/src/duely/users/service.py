@@ -1,4 +1,5 @@
 import secrets
+import unicodedata
 
 from sqlalchemy import Text, any_, bindparam, select, update
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -87,8 +88,15 @@ async def check_handle(context: RequestContext, handle: str) -> HandleAvailabili
     return HandleAvailability(is_available=False, suggestions=suggestions[:SUGGESTION_COUNT])
 
 
+def normalize_handle_query(query: str) -> str:
+    """Accept full-width characters, and the invisible ones that pasted text can contain."""
+    characters = unicodedata.normalize("NFKC", query)
+    text = "".join(character for character in characters if unicodedata.category(character) != "Cf")
+    return text.strip().removeprefix("@").strip().lower()
+
+
 async def search_users(context: RequestContext, query: str, page: PageRequest) -> PersonPage:
-    prefix = query.removeprefix("@").strip().lower()
+    prefix = normalize_handle_query(query)
     if not prefix:
         return PersonPage(items=[], next_cursor=None)
     return await HANDLE_SEARCH.fetch_page(
