@@ -171,3 +171,18 @@ BEGIN
 END $$;
 CREATE TRIGGER delete_blocked_notifications AFTER INSERT ON blocks
     FOR EACH ROW EXECUTE FUNCTION delete_blocked_notifications();
+
+-- Precedes the deletion of the caller's account, whose cascade would not name the recipients.
+CREATE FUNCTION delete_caused_notifications() RETURNS TABLE (recipient_id uuid, unread_count bigint)
+LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+    WITH deleted AS (
+        DELETE FROM notifications WHERE actor_id = get_current_user_id() RETURNING recipient_id
+    )
+    -- The subquery's snapshot still includes the deleted rows.
+    SELECT recipient_id, (
+        SELECT count(*) FROM notifications AS remaining
+        WHERE remaining.recipient_id = deleted.recipient_id AND remaining.read_at IS NULL
+            AND remaining.actor_id <> get_current_user_id()
+    )
+    FROM deleted GROUP BY recipient_id;
+$$;

@@ -6,6 +6,7 @@ from tests.support.social import (
     create_comment,
     create_public_list,
     favorite_list,
+    follow_user,
     get_items,
     react_to_comment,
     react_to_list,
@@ -128,6 +129,16 @@ async def test_other_participant_is_told_to_drop_the_conversation(maya, jonas, c
 
     event = await socket.wait_for("conversation:deleted")
     assert event == {"conversationId": message["conversationId"]}
+
+
+async def test_notified_user_is_told_the_remaining_unread_count(maya, jonas, priya, connect_socket):
+    await follow_user(maya, jonas)
+    await follow_user(priya, jonas)
+    socket = await connect_socket(jonas)
+
+    await maya.delete("/me")
+
+    assert await socket.get_events("notification:read") == [{"unreadCount": 1}]
 
 
 async def test_list_of_another_owner_keeps_the_task_unassigned(maya, jonas):

@@ -7,6 +7,7 @@ from duely.chat.schemas import ConversationDeleted
 from duely.context import RequestContext
 from duely.lists.models import ListModel, MembershipModel
 from duely.lists.schemas import ListChanged
+from duely.notifications.schemas import NotificationRead
 from duely.realtime.outbox import Audience
 from duely.sql import CURRENT_USER_ID
 from duely.users.models import UserModel
@@ -24,6 +25,9 @@ SELECT_SUMMARY = (
 
 LOCK_ACCOUNT = select(func.lock_account().table_valued("list_id", "version", "user_ids"))
 SELECT_CONVERSATIONS = select(ConversationModel.id, OTHER_USER_ID)
+DELETE_CAUSED_NOTIFICATIONS = select(
+    func.delete_caused_notifications().table_valued("recipient_id", "unread_count")
+)
 DELETE_USER = delete(UserModel).where(UserModel.id == CURRENT_USER_ID)
 
 
@@ -43,4 +47,6 @@ async def delete_account(context: RequestContext) -> None:
         event = ConversationDeleted(conversation_id=conversation_id)
         outbox.add_event(event, Audience([other_user_id]))
 
+    for recipient_id, unread_count in await connection.execute(DELETE_CAUSED_NOTIFICATIONS):
+        outbox.add_event(NotificationRead(unread_count=unread_count), Audience([recipient_id]))
     await connection.execute(DELETE_USER)
