@@ -16,10 +16,11 @@ function getApiUrl(): string {
   return queryUrl ?? (process.env.EXPO_PUBLIC_API_URL || `http://${hostname}:${DEFAULT_API_PORT}`);
 }
 
-async function createPhoneServices(): Promise<Pick<Services, 'deviceNotifications'>> {
+async function loadPhoneServices(): Promise<Pick<Services, 'deviceNotifications'>> {
   // Loaded on demand, because importing expo-notifications logs a warning in a browser.
-  const { createDeviceNotifications } = await import('@/services/deviceNotifications');
-  return { deviceNotifications: createDeviceNotifications() };
+  // Metro serves a dynamic import only from inside this directory.
+  const { createPhoneServices } = await import('./phoneServices');
+  return createPhoneServices();
 }
 
 /** `chooseLogin` resolves to a test login's name, or to null on cancel. */
@@ -29,7 +30,7 @@ export async function createDevServices(
   const deviceServices = createDeviceServices(getApiUrl());
   return {
     ...deviceServices,
-    ...(Platform.OS === 'web' ? createBrowserServices() : await createPhoneServices()),
+    ...(Platform.OS === 'web' ? createBrowserServices() : await loadPhoneServices()),
     signIn: {
       async requestCredential() {
         const loginName = await chooseLogin();
