@@ -1,5 +1,6 @@
 import type { JSX, ReactNode } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Feather } from '@react-native-vector-icons/feather';
@@ -84,9 +85,21 @@ function renderToast({ isVisible, props }: ToastConfigParams<ToastOptions>): Rea
 
 const toastConfig: ToastConfig = { app: renderToast };
 
+/** Rises with the keyboard. The toast library's own avoidance is iOS-only and covers the composer. */
 export function ToastHost(): JSX.Element {
   const insets = useSafeAreaInsets();
   return (
-    <Toast config={toastConfig} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
+    >
+      <Toast
+        config={toastConfig}
+        position="bottom"
+        bottomOffset={insets.bottom + BOTTOM_OFFSET}
+        avoidKeyboard={false}
+      />
+    </KeyboardStickyView>
   );
 }
