@@ -2,6 +2,8 @@ import { clsx } from 'clsx';
 import type { JSX } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -23,13 +25,14 @@ export function Banner({
   trailingIcon,
 }: BannerProps): JSX.Element {
   const { className, color } = tones[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   const content = (
     <View
       className={clsx('min-h-10 flex-row items-center gap-2 rounded-xl px-3.5 py-2', className)}
     >
       <Icon name={icon} size={16} color={color} />
       <AppText
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="secondary"
         weight="medium"
         color={color}

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { useState, type JSX, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/theme/useColors';
 
 import { AppText, MAX_FONT_SCALE } from './AppText';
@@ -36,6 +37,7 @@ export function TextField({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const borderClassName = error ? 'border-danger' : isFocused ? 'border-primary' : 'border-muted';
+  useAnnouncement(error);
 
   return (
     <View className={className}>
@@ -54,6 +56,7 @@ export function TextField({
         {leading}
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           placeholderTextColor={colors.secondary}
           cursorColor={colors.primary}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -81,7 +84,7 @@ export function TextField({
       {(error ?? hint) !== undefined && (
         <AppText
           role={error ? 'alert' : undefined}
-          aria-live="polite"
+
           variant="caption"
           color={error ? 'danger' : 'secondary'}
           className="px-[18px] pt-1.5"

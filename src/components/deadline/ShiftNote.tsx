@@ -19,7 +19,7 @@ export function ShiftNote({ icon, text, color = 'secondary' }: ShiftNoteProps): 
         <Icon name={icon} size={16} color={color} />
       </View>
       <AppText
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="secondary"
         weight={color === 'secondary' ? 'regular' : 'medium'}
         color={color}

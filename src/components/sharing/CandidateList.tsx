@@ -54,7 +54,7 @@ export function CandidateList({ list, query }: CandidateListProps): JSX.Element 
     const searchText =
       status === 'loading' ? t('tasks.sharing.searching') : t('tasks.sharing.noResults', { query });
     return (
-      <AppText aria-live="polite" variant="secondary" className="px-1">
+      <AppText accessibilityLiveRegion="polite" variant="secondary" className="px-1">
         {isSearching ? searchText : t('tasks.sharing.hint')}
       </AppText>
     );
@@ -73,7 +73,7 @@ export function CandidateList({ list, query }: CandidateListProps): JSX.Element 
         <CandidateRow
           key={person.id}
           person={person}
-          showsFollowing={isSearching && person.isFollowing}
+          isFollowingShown={isSearching && person.isFollowing}
           isMember={memberIds.has(person.id)}
           isListFull={isListFull}
           onAdd={addPerson}

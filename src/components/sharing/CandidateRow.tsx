@@ -9,7 +9,7 @@ import type { Person } from '@/services/api/types';
 
 interface CandidateRowProps {
   person: Person;
-  showsFollowing: boolean;
+  isFollowingShown: boolean;
   isMember: boolean;
   isListFull: boolean;
   onAdd: (person: Person) => void;
@@ -18,7 +18,7 @@ interface CandidateRowProps {
 /** Someone the list can be shared with. The row stays after adding, so the next one does not move. */
 export function CandidateRow({
   person,
-  showsFollowing,
+  isFollowingShown,
   isMember,
   isListFull,
   onAdd,
@@ -29,7 +29,7 @@ export function CandidateRow({
   return (
     <UserRow
       user={person}
-      subtitle={showsFollowing ? t('tasks.sharing.followingCaption', { handle }) : handle}
+      subtitle={isFollowingShown ? t('tasks.sharing.followingCaption', { handle }) : handle}
       className="px-5"
       trailing={
         isMember ? (

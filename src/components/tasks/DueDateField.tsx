@@ -75,7 +75,12 @@ export function DueDateField({ list, value, onChange }: DueDateFieldProps): JSX.
       {daysAfterDeadline > 0 && (
         <View className="flex-row items-center gap-1.5 px-1 pt-2.5">
           <Icon name="alert-triangle" size={13} color="warning" />
-          <AppText aria-live="polite" variant="caption" color="warning" className="shrink">
+          <AppText
+            accessibilityLiveRegion="polite"
+            variant="caption"
+            color="warning"
+            className="shrink"
+          >
             {t('tasks.editor.afterDeadline', { count: daysAfterDeadline })}
           </AppText>
         </View>
