@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import {
   useEffect,
   useEffectEvent,
@@ -9,6 +9,7 @@ import {
   type ReactElement,
 } from 'react';
 
+import { AnimatedList } from '@/components/common/AnimatedList';
 import { CardRow } from '@/components/common/CardRow';
 import type { Task } from '@/services/api/types';
 import { selectCurrentUserId, selectToday, useAppSelector, type List } from '@/store';
@@ -18,7 +19,6 @@ import { AllDoneCard } from './AllDoneCard';
 import { DoneSectionHeader } from './DoneSectionHeader';
 import { ListTaskRow } from './ListTaskRow';
 import { usePinnedTasks } from './usePinnedTasks';
-import { useRowAnimation } from './useRowAnimation';
 import { useTaskActions } from './useTaskActions';
 
 /** The last row can scroll clear of a toast. The bar below the list pads the bottom inset. */
@@ -55,8 +55,7 @@ export function TaskList({
   const listRef = useRef<FlashListRef<Item>>(null);
   const [isLaidOut, setIsLaidOut] = useState(false);
   const [isDoneExpanded, setIsDoneExpanded] = useState(true);
-  const animateRows = useRowAnimation(listRef);
-  const { pinnedTasks, pinTask } = usePinnedTasks(animateRows);
+  const { pinnedTasks, pinTask } = usePinnedTasks();
   const isEditable = list.role !== null;
   const isInListOrder = view.sort === 'position';
 
@@ -80,7 +79,6 @@ export function TaskList({
   const actions = useTaskActions({
     movableTasks: isInListOrder ? openTasks : [],
     onBeforeToggle: pinTask,
-    onBeforeLayoutChange: animateRows,
   });
 
   useEffect(() => {
@@ -100,11 +98,6 @@ export function TaskList({
     if (canScrollToHighlight) scrollToHighlight();
   }, [canScrollToHighlight, highlightedTaskId]);
 
-  function toggleDoneSection(): void {
-    animateRows();
-    setIsDoneExpanded(!isDoneExpanded);
-  }
-
   function renderItem({ item }: { item: Item }): ReactElement {
     if (item === 'allDone') return <AllDoneCard listId={list.id} />;
     if (item === 'doneHeader') {
@@ -112,7 +105,7 @@ export function TaskList({
         <DoneSectionHeader
           taskCount={doneTasks.length}
           isExpanded={isDoneExpanded}
-          onPress={toggleDoneSection}
+          onPress={() => setIsDoneExpanded(!isDoneExpanded)}
         />
       );
     }
@@ -136,7 +129,7 @@ export function TaskList({
   }
 
   return (
-    <FlashList
+    <AnimatedList
       ref={listRef}
       data={items}
       renderItem={renderItem}

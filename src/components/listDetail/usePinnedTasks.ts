@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import type { Task } from '@/services/api/types';
 
@@ -15,17 +15,12 @@ interface PinnedTasks {
  * Holds toggled tasks in their section until the user pauses, so that the tick is seen and the
  * next checkbox does not move from under the finger.
  */
-export function usePinnedTasks(onBeforeRelease: () => void): PinnedTasks {
+export function usePinnedTasks(): PinnedTasks {
   const [pinnedTasks, setPinnedTasks] = useState(NO_TASKS);
-
-  const releaseTasks = useEffectEvent(() => {
-    onBeforeRelease();
-    setPinnedTasks(NO_TASKS);
-  });
 
   useEffect(() => {
     if (pinnedTasks.size === 0) return;
-    const timeout = setTimeout(releaseTasks, PIN_DURATION_MS);
+    const timeout = setTimeout(() => setPinnedTasks(NO_TASKS), PIN_DURATION_MS);
     return () => clearTimeout(timeout);
   }, [pinnedTasks]);
 

@@ -24,19 +24,14 @@ interface TaskActionsOptions {
   /** The tasks that can be moved, as they are shown. */
   movableTasks: readonly Task[];
   onBeforeToggle: (task: Task) => void;
-  onBeforeLayoutChange: () => void;
 }
 
 /** What a row can do. The result keeps its identity, so a change to one task renders one row. */
-export function useTaskActions({
-  movableTasks,
-  onBeforeToggle,
-  onBeforeLayoutChange,
-}: TaskActionsOptions): TaskActions {
+export function useTaskActions({ movableTasks, onBeforeToggle }: TaskActionsOptions): TaskActions {
   const dispatch = useAppDispatch();
   const openSheet = useOpenSheet();
-  const deleteWithUndo = useDeleteTask();
-  const moves = useTaskMoves(movableTasks, onBeforeLayoutChange);
+  const deleteTask = useDeleteTask();
+  const moves = useTaskMoves(movableTasks);
 
   return useMemo(() => {
     function openTask(task: Task): void {
@@ -46,11 +41,6 @@ export function useTaskActions({
     function toggleTask(task: Task, done: boolean): void {
       onBeforeToggle(task);
       dispatch(updateTask(task.listId, task.id, { done }));
-    }
-
-    function deleteTask(task: Task): void {
-      onBeforeLayoutChange();
-      deleteWithUndo(task);
     }
 
     function openMenu(task: Task): void {
@@ -84,5 +74,5 @@ export function useTaskActions({
     }
 
     return { openTask, openMenu, toggleTask, deleteTask, runAccessibilityAction };
-  }, [dispatch, openSheet, deleteWithUndo, moves, onBeforeToggle, onBeforeLayoutChange]);
+  }, [dispatch, openSheet, deleteTask, moves, onBeforeToggle]);
 }

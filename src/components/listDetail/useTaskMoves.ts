@@ -24,7 +24,7 @@ export interface TaskMoves {
 }
 
 /** Moves tasks among `tasks`. The result keeps its identity, so memoized rows can use it. */
-export function useTaskMoves(tasks: readonly Task[], onBeforeMove?: () => void): TaskMoves {
+export function useTaskMoves(tasks: readonly Task[]): TaskMoves {
   const dispatch = useAppDispatch();
   const latestTasks = useRef(tasks);
   useLayoutEffect(() => {
@@ -43,7 +43,6 @@ export function useTaskMoves(tasks: readonly Task[], onBeforeMove?: () => void):
     function moveToIndex(fromIndex: number, toIndex: number): void {
       const task = latestTasks.current[fromIndex];
       if (!task) return;
-      onBeforeMove?.();
       playHaptic();
       const afterTaskId = getAfterTaskId(latestTasks.current, fromIndex, toIndex);
       dispatch(moveTask(task.listId, task.id, afterTaskId));
@@ -68,5 +67,5 @@ export function useTaskMoves(tasks: readonly Task[], onBeforeMove?: () => void):
     }
 
     return { moveToIndex, moveInDirection, getMenuItems };
-  }, [dispatch, onBeforeMove]);
+  }, [dispatch]);
 }

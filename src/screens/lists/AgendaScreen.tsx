@@ -1,9 +1,10 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo, useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { buildAgendaRows, type AgendaRow } from '@/components/agenda/agendaRows';
+import { AnimatedList } from '@/components/common/AnimatedList';
 import { CardRow } from '@/components/common/CardRow';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
@@ -58,7 +59,7 @@ export function AgendaScreen(): JSX.Element {
           onChange={setScope}
         />
       </View>
-      <FlashList
+      <AnimatedList
         key={scope}
         data={rows}
         keyExtractor={(row) => row.key}

@@ -1,10 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useRef, useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AgendaCard } from '@/components/agenda/AgendaCard';
+import { AnimatedList } from '@/components/common/AnimatedList';
 import { GradientIconButton } from '@/components/common/GradientIconButton';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
@@ -65,7 +66,7 @@ export function ListsScreen(): JSX.Element {
         }
       />
       <SyncBanner />
-      <FlashList
+      <AnimatedList
         ref={listRef}
         data={lists}
         keyExtractor={(list) => list.id}
