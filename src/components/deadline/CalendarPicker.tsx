@@ -8,8 +8,8 @@ import type { CalendarDate } from '@/utils/dates';
 import { CalendarContext, CalendarDay } from './CalendarDay';
 import { CalendarHeader } from './CalendarHeader';
 
-/** Constant for months of four to six weeks, so that paging moves no control under the thumb. */
-const MONTH_HEIGHT = 240;
+/** Six weeks of 44 pt, in every month, so that paging moves no control under the thumb. */
+const MONTH_HEIGHT = 6 * 44;
 
 const calendarTheme = {
   calendarBackground: 'transparent',
