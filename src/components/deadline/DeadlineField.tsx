@@ -4,10 +4,10 @@ import { Keyboard, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { SectionLabel } from '@/components/common/SectionLabel';
-import { TextButton } from '@/components/common/TextButton';
 import { selectToday, useAppSelector, type List } from '@/store';
 import type { CalendarDate } from '@/utils/dates';
 
+import { ClearDeadlineButton } from './ClearDeadlineButton';
 import { DeadlineButton } from './DeadlineButton';
 import { DeadlinePicker } from './DeadlinePicker';
 import { describeShiftEffect } from './describeShift';
@@ -37,15 +37,7 @@ export function DeadlineField({ list, value, onChange }: DeadlineFieldProps): JS
     <View>
       <SectionLabel
         label={t('deadline.label')}
-        trailing={
-          value !== null && (
-            <TextButton
-              label={t('deadline.clear')}
-              accessibilityLabel={t('deadline.clearLabel')}
-              onPress={() => onChange(null)}
-            />
-          )
-        }
+        trailing={value !== null && <ClearDeadlineButton onPress={() => onChange(null)} />}
       />
       {isExpanded ? (
         <Card className="px-2 pb-4 pt-1">

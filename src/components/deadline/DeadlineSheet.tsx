@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Sheet } from '@/components/common/Sheet';
 import { useCloseSheet } from '@/components/common/sheetContext';
-import { TextButton } from '@/components/common/TextButton';
 import { ListPlaceholder } from '@/components/lists/ListPlaceholder';
 import { useOpenList } from '@/store';
 import type { CalendarDate } from '@/utils/dates';
 
+import { ClearDeadlineButton } from './ClearDeadlineButton';
 import { DeadlinePicker } from './DeadlinePicker';
 import { describeShiftEffect } from './describeShift';
 import { ShiftNote } from './ShiftNote';
@@ -50,15 +50,7 @@ export function DeadlineSheet({ listId }: { listId: string }): JSX.Element {
   return (
     <Sheet
       title={t('deadline.label')}
-      action={
-        deadline !== null && (
-          <TextButton
-            label={t('deadline.clear')}
-            accessibilityLabel={t('deadline.clearLabel')}
-            onPress={() => setPickedDeadline(null)}
-          />
-        )
-      }
+      action={deadline !== null && <ClearDeadlineButton onPress={() => setPickedDeadline(null)} />}
       footer={
         <Button
           label={t(isSavedDirectly ? 'common.save' : 'deadline.continue')}

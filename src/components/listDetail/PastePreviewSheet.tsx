@@ -5,12 +5,12 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
-import { DiscardSheet } from '@/components/common/DiscardSheet';
 import { IconButton } from '@/components/common/IconButton';
 import { Sheet } from '@/components/common/Sheet';
-import { useCloseSheet, useOpenSheet } from '@/components/common/sheetContext';
+import { useCloseSheet } from '@/components/common/sheetContext';
 import { describeTitleError } from '@/components/tasks/describeTitleError';
 import { useSheetList } from '@/components/tasks/useSheetList';
+import { useGuardedCloseSheet } from '@/hooks/useGuardedCloseSheet';
 import { selectToday, useAppSelector, type NewTask } from '@/store';
 import { playHaptic } from '@/utils/haptics';
 import type { ParsedLine } from '@/utils/taskText';
@@ -41,7 +41,6 @@ export function PastePreviewSheet({
   onConfirm,
 }: PastePreviewSheetProps): JSX.Element {
   const { t } = useTranslation();
-  const openSheet = useOpenSheet();
   const closeSheet = useCloseSheet();
   const today = useAppSelector(selectToday);
   const listRef = useRef<FlashListRef<PastedLine>>(null);
@@ -54,6 +53,7 @@ export function PastePreviewSheet({
   const [firstInvalidLine] = invalidLines;
   const taskCount = includedLines.length;
   const isOverCapacity = taskCount > remainingCapacity;
+  const closeWithGuard = useGuardedCloseSheet(lines !== initialLines);
 
   function changeLine(changedLine: PastedLine): void {
     const validatedLine = { ...changedLine, error: describeTitleError(changedLine.title) };
@@ -68,19 +68,14 @@ export function PastePreviewSheet({
     );
   }
 
-  function handleDismiss(): void {
-    if (lines === initialLines) closeSheet();
-    else openSheet(<DiscardSheet onDiscard={closeSheet} />);
-  }
-
   return (
     <Sheet
       title={t('tasks.paste.title')}
       subtitle={t('tasks.paste.subtitle')}
       layout="fill"
-      onDismiss={handleDismiss}
+      onDismiss={closeWithGuard}
       action={
-        <IconButton icon="x" variant="plain" label={t('common.cancel')} onPress={handleDismiss} />
+        <IconButton icon="x" variant="plain" label={t('common.cancel')} onPress={closeWithGuard} />
       }
       footer={
         <View className="gap-2.5">

@@ -6,15 +6,15 @@ import { Keyboard, View } from 'react-native';
 
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
-import { DiscardSheet } from '@/components/common/DiscardSheet';
 import { FormTextField } from '@/components/common/FormTextField';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { Sheet } from '@/components/common/Sheet';
-import { useCloseSheet, useOpenSheet } from '@/components/common/sheetContext';
-import { TextButton } from '@/components/common/TextButton';
+import { useCloseSheet } from '@/components/common/sheetContext';
 import { showToast } from '@/components/common/toast';
+import { ClearDeadlineButton } from '@/components/deadline/ClearDeadlineButton';
 import { DeadlineButton } from '@/components/deadline/DeadlineButton';
 import { DeadlinePicker } from '@/components/deadline/DeadlinePicker';
+import { useGuardedCloseSheet } from '@/hooks/useGuardedCloseSheet';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { describeError, describeFieldError } from '@/i18n/describeErrors';
 import {
@@ -37,7 +37,6 @@ const copySchema = listSchema.pick({ title: true, deadline: true });
 function CopyListForm({ list }: { list: List }): JSX.Element {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const openSheet = useOpenSheet();
   const closeSheet = useCloseSheet();
   const copyList = useCopyList(list.id);
   const today = useAppSelector(selectToday);
@@ -56,6 +55,7 @@ function CopyListForm({ list }: { list: List }): JSX.Element {
   const { field: deadline } = useController({ control, name: 'deadline' });
   const shift = useCopyShift(list, deadline.value);
   const errorMessage = isOnline ? errors.root?.message : t('lists.copy.offline');
+  const closeWithGuard = useGuardedCloseSheet(Boolean(dirtyFields.title));
 
   const createCopy = handleSubmit(async (fields) => {
     const result = await copyList(fields);
@@ -71,9 +71,7 @@ function CopyListForm({ list }: { list: List }): JSX.Element {
   }
 
   function handleDismiss(): void {
-    if (isSubmitting) return;
-    if (dirtyFields.title) openSheet(<DiscardSheet onDiscard={closeSheet} />);
-    else closeSheet();
+    if (!isSubmitting) closeWithGuard();
   }
 
   return (
@@ -115,11 +113,7 @@ function CopyListForm({ list }: { list: List }): JSX.Element {
           label={t('lists.copy.deadline')}
           trailing={
             deadline.value !== null && (
-              <TextButton
-                label={t('deadline.clear')}
-                accessibilityLabel={t('deadline.clearLabel')}
-                onPress={() => deadline.onChange(null)}
-              />
+              <ClearDeadlineButton onPress={() => deadline.onChange(null)} />
             )
           }
         />

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
-import { DiscardSheet } from '@/components/common/DiscardSheet';
 import { Sheet } from '@/components/common/Sheet';
-import { useCloseSheet, useOpenSheet } from '@/components/common/sheetContext';
+import { useCloseSheet } from '@/components/common/sheetContext';
 import { TextField } from '@/components/common/TextField';
 import { showToast } from '@/components/common/toast';
+import { useGuardedCloseSheet } from '@/hooks/useGuardedCloseSheet';
 import { describeError, describeFieldError } from '@/i18n/describeErrors';
 import type { ReportReason, ReportTargetType } from '@/services/api/types';
 import { useCreateReportMutation } from '@/store';
@@ -17,6 +17,8 @@ import { getTextError } from '@/utils/validation';
 import { ReasonOption } from './ReasonOption';
 
 const REASONS: readonly ReportReason[] = ['spam', 'harassment', 'inappropriate', 'other'];
+/** About three lines, which fit above a small phone's keyboard with the button. */
+const DETAILS_INPUT_STYLE = { maxHeight: 84 };
 
 interface ReportSheetProps {
   targetType: ReportTargetType;
@@ -25,13 +27,13 @@ interface ReportSheetProps {
 
 export function ReportSheet({ targetType, targetId }: ReportSheetProps): JSX.Element {
   const { t } = useTranslation();
-  const openSheet = useOpenSheet();
   const closeSheet = useCloseSheet();
   const [createReport, { isLoading, error }] = useCreateReportMutation();
   const [reason, setReason] = useState<ReportReason | null>(null);
   const [details, setDetails] = useState('');
   const trimmedDetails = details.trim();
   const detailsError = getTextError('reportDetails', details);
+  const closeWithGuard = useGuardedCloseSheet(trimmedDetails !== '');
 
   async function sendReport(): Promise<void> {
     if (!reason) return;
@@ -41,21 +43,22 @@ export function ReportSheet({ targetType, targetId }: ReportSheetProps): JSX.Ele
     showToast({ tone: 'success', message: t('moderation.report.done') });
   }
 
-  function handleDismiss(): void {
-    if (trimmedDetails) {
-      openSheet(<DiscardSheet onDiscard={closeSheet} />);
-    } else {
-      closeSheet();
-    }
-  }
-
   return (
     <Sheet
       title={t(`moderation.report.titles.${targetType}`)}
       subtitle={t('moderation.report.subtitle')}
-      onDismiss={handleDismiss}
+      onDismiss={closeWithGuard}
       footer={
         <View className="gap-3">
+          {/* In the footer, because iOS does not scroll a field into view as the sheet shrinks. */}
+          <TextField
+            label={t('moderation.report.detailsLabel')}
+            value={details}
+            onChangeText={setDetails}
+            multiline
+            style={DETAILS_INPUT_STYLE}
+            error={detailsError ? describeFieldError(detailsError, 'reportDetails') : undefined}
+          />
           {error && !isLoading && (
             <Banner icon="alert-circle" tone="danger" message={describeError(error)} />
           )}
@@ -78,13 +81,6 @@ export function ReportSheet({ targetType, targetId }: ReportSheetProps): JSX.Ele
           />
         ))}
       </View>
-      <TextField
-        label={t('moderation.report.detailsLabel')}
-        value={details}
-        onChangeText={setDetails}
-        multiline
-        error={detailsError ? describeFieldError(detailsError, 'reportDetails') : undefined}
-      />
     </Sheet>
   );
 }

@@ -6,10 +6,10 @@ import type { z } from 'zod';
 
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
-import { DiscardSheet } from '@/components/common/DiscardSheet';
 import { FormTextField } from '@/components/common/FormTextField';
 import { Sheet } from '@/components/common/Sheet';
-import { useCloseSheet, useOpenSheet } from '@/components/common/sheetContext';
+import { useCloseSheet } from '@/components/common/sheetContext';
+import { useGuardedCloseSheet } from '@/hooks/useGuardedCloseSheet';
 import { describeFieldError } from '@/i18n/describeErrors';
 import type { Task } from '@/services/api/types';
 import {
@@ -39,7 +39,6 @@ interface TaskEditorProps {
 export function TaskEditor({ list, task, isDeleted }: TaskEditorProps): JSX.Element {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const openSheet = useOpenSheet();
   const closeSheet = useCloseSheet();
   const deleteTask = useDeleteTask();
   const currentUserId = useAppSelector(selectCurrentUserId);
@@ -59,6 +58,7 @@ export function TaskEditor({ list, task, isDeleted }: TaskEditorProps): JSX.Elem
   const dirtyFieldNames = Object.entries(formState.dirtyFields)
     .filter(([, isDirty]) => isDirty)
     .map(([name]) => name);
+  const closeWithGuard = useGuardedCloseSheet(dirtyFieldNames.length > 0);
 
   function saveTask(values: TaskValues): void {
     const fields = { ...values, title: joinLines(values.title) };
@@ -71,11 +71,6 @@ export function TaskEditor({ list, task, isDeleted }: TaskEditorProps): JSX.Elem
     closeSheet();
   }
 
-  function handleDismiss(): void {
-    if (dirtyFieldNames.length > 0) openSheet(<DiscardSheet onDiscard={closeSheet} />);
-    else closeSheet();
-  }
-
   function handleDelete(): void {
     closeSheet();
     deleteTask(task);
@@ -84,7 +79,7 @@ export function TaskEditor({ list, task, isDeleted }: TaskEditorProps): JSX.Elem
   return (
     <Sheet
       title={t('tasks.editor.title')}
-      onDismiss={handleDismiss}
+      onDismiss={closeWithGuard}
       action={
         <Button
           label={t(isDeleted ? 'tasks.editor.addAgain' : 'common.save')}
