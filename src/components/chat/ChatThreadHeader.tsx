@@ -10,6 +10,7 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { useOpenSheet } from '@/components/common/sheetContext';
 import { BlockSheet } from '@/components/moderation/BlockSheet';
 import { ReportSheet } from '@/components/moderation/ReportSheet';
+import { formatHandle } from '@/components/people/formatHandle';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import type { User } from '@/services/api/types';
 
@@ -68,7 +69,7 @@ export function ChatThreadHeader({ user, isBlocked }: ChatThreadHeaderProps): JS
             {user.displayName}
           </AppText>
           <AppText variant="caption" numberOfLines={1}>
-            @{user.handle}
+            {formatHandle(user)}
           </AppText>
         </View>
       </Pressable>

@@ -1,7 +1,6 @@
 import type { JSX } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BottomBar } from './BottomBar';
 import { GradientIconButton } from './GradientIconButton';
 import type { IconName } from './Icon';
 import { TextField, type TextFieldProps } from './TextField';
@@ -21,12 +20,8 @@ export function Composer({
   onSubmit,
   ...fieldProps
 }: ComposerProps): JSX.Element {
-  const insets = useSafeAreaInsets();
   return (
-    <View
-      className="flex-row items-start gap-2 border-t border-border bg-surface px-4 pt-2.5"
-      style={{ paddingBottom: insets.bottom + 10 }}
-    >
+    <BottomBar className="flex-row items-start gap-2 py-2.5">
       <TextField
         label={fieldProps.placeholder}
         isLabelHidden
@@ -35,6 +30,6 @@ export function Composer({
         {...fieldProps}
       />
       <GradientIconButton icon={submitIcon} label={submitLabel} onPress={onSubmit} />
-    </View>
+    </BottomBar>
   );
 }

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListFeedbackBar } from '@/components/comments/ListFeedbackBar';
-import { AppText } from '@/components/common/AppText';
-import { ProgressBar } from '@/components/common/ProgressBar';
+import { ListProgress } from '@/components/lists/ListProgress';
 import type { List } from '@/store';
 
 import { ListMetadata } from './ListMetadata';
@@ -28,14 +27,12 @@ export function ListOverview({ list }: { list: List }): JSX.Element {
         isComplete={taskCount > 0 && doneCount === taskCount}
       />
       {taskCount > 0 && (
-        <View className="flex-row items-center gap-3 pb-2 pt-0.5">
-          <ProgressBar value={doneCount} total={taskCount} />
-          <AppText variant="caption">
-            <AppText variant="caption" weight="bold" color="foreground">
-              {t('tasks.header.progressDone', { count: doneCount })}
-            </AppText>
-            {t('tasks.header.progressTotal', { total: taskCount })}
-          </AppText>
+        <View className="flex-row pb-2 pt-0.5">
+          <ListProgress
+            doneCount={doneCount}
+            taskCount={taskCount}
+            totalLabel={t('tasks.header.progressTotal', { total: taskCount })}
+          />
         </View>
       )}
       <View className="pt-1">

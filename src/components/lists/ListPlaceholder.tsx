@@ -9,24 +9,28 @@ import type { LoadStatus } from '@/store';
 interface ListPlaceholderProps {
   status: LoadStatus;
   onRetry: () => void;
+  /** Offers a way out once the list is unavailable. A sheet or a form has its own. */
+  onGoBack?: () => void;
 }
 
-/** Stands in for a form or sheet that needs a list's tasks, until they have loaded. */
-export function ListPlaceholder({ status, onRetry }: ListPlaceholderProps): JSX.Element {
+/** Stands in for content that needs a list's tasks, until they have loaded. */
+export function ListPlaceholder({ status, onRetry, onGoBack }: ListPlaceholderProps): JSX.Element {
   const { t } = useTranslation();
+
   switch (status) {
     case 'unavailable':
       return (
         <StatusView
-          icon="lock"
+          icon="eye-off"
           title={t('lists.unavailable.title')}
           message={t('lists.unavailable.message')}
+          action={onGoBack && { label: t('common.goBack'), onPress: onGoBack }}
         />
       );
     case 'offline':
     case 'error':
       return <LoadErrorView isOffline={status === 'offline'} onRetry={onRetry} />;
     default:
-      return <Skeleton variant="rows" count={3} />;
+      return <Skeleton variant="rows" />;
   }
 }

@@ -8,10 +8,12 @@ import { ProgressBar } from '@/components/common/ProgressBar';
 interface ListProgressProps {
   doneCount: number;
   taskCount: number;
+  /** Follows the done count; by default, the task count after a slash. */
+  totalLabel?: string;
 }
 
 /** The progress bar with its done/total count. Grows to fill a row. */
-export function ListProgress({ doneCount, taskCount }: ListProgressProps): JSX.Element {
+export function ListProgress({ doneCount, taskCount, totalLabel }: ListProgressProps): JSX.Element {
   const { t } = useTranslation();
   return (
     <View className="flex-1 flex-row items-center gap-3">
@@ -20,7 +22,7 @@ export function ListProgress({ doneCount, taskCount }: ListProgressProps): JSX.E
         <AppText variant="caption" weight="bold" color="foreground">
           {t('lists.card.count', { count: doneCount })}
         </AppText>
-        {t('lists.card.taskCount', { count: taskCount })}
+        {totalLabel ?? t('lists.card.taskCount', { count: taskCount })}
       </AppText>
     </View>
   );

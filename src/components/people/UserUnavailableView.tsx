@@ -12,7 +12,7 @@ export function UserUnavailableView(): JSX.Element {
       icon="user-x"
       title={t('people.profile.unavailableTitle')}
       message={t('people.profile.unavailableMessage')}
-      action={{ label: t('people.profile.goBack'), onPress: () => navigation.goBack() }}
+      action={{ label: t('common.goBack'), onPress: () => navigation.goBack() }}
     />
   );
 }

@@ -35,7 +35,6 @@ export const chat = {
     unavailable: {
       title: 'This chat is no longer available',
       message: 'The other person deleted their account, and your messages went with it.',
-      action: 'Go back',
     },
   },
   message: {

@@ -1,6 +1,7 @@
 export const common = {
   appName: 'Duely',
   back: 'Back',
+  goBack: 'Go back',
   cancel: 'Cancel',
   clearSearch: 'Clear search',
   close: 'Close',

@@ -69,7 +69,6 @@ export const people = {
     blockedMessage: "You don't see their lists, and they can't follow or message you.",
     unavailableTitle: 'This account is no longer available',
     unavailableMessage: 'It may have been deleted.',
-    goBack: 'Go back',
   },
   follows: {
     followers_one: '{{count, number}} Follower',

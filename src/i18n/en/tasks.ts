@@ -25,7 +25,6 @@ export const tasks = {
     showLess: 'Show less',
     owner: 'By {{name}}',
     progressTotal: '/{{total, number}} done',
-    progressDone: '{{count, number}}',
   },
   list: {
     doneSection: 'Done · {{count, number}}',
@@ -35,9 +34,6 @@ export const tasks = {
     emptyMessage: 'Type the first one below, or paste a whole list from your notes.',
     emptyReadOnlyMessage: 'Tasks show up here as its members add them.',
     readOnly: 'Only members can change this list.',
-    unavailableTitle: 'This list is no longer available',
-    unavailableMessage: 'It was deleted, or it is no longer shared with you.',
-    unavailableAction: 'Go back',
   },
   view: {
     title: 'Sort and filter',

@@ -50,7 +50,7 @@ export function ChatThreadScreen({
             icon="user-x"
             title={t('chat.thread.unavailable.title')}
             message={t('chat.thread.unavailable.message')}
-            action={{ label: t('chat.thread.unavailable.action'), onPress: navigation.goBack }}
+            action={{ label: t('common.goBack'), onPress: navigation.goBack }}
           />
         ) : (
           <LoadErrorView isOffline={status === 'offline'} onRetry={thread.refetch} />

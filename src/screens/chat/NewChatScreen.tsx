@@ -9,6 +9,7 @@ import { SearchField } from '@/components/common/SearchField';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { StatusView } from '@/components/common/StatusView';
 import { UserRow } from '@/components/common/UserRow';
+import { formatHandle } from '@/components/people/formatHandle';
 import type { RootScreenProps } from '@/navigation/routes';
 import { selectCurrentUserId, useAppSelector, useFollows, usePeopleSearch } from '@/store';
 
@@ -42,7 +43,7 @@ export function NewChatScreen({ navigation }: RootScreenProps<'NewChat'>): JSX.E
           <CardRow isFirst={index === 0} isLast={index === people.length - 1}>
             <UserRow
               user={person}
-              subtitle={`@${person.handle}`}
+              subtitle={formatHandle(person)}
               onPress={() => navigation.replace('ChatThread', { userId: person.id })}
             />
           </CardRow>

@@ -7,7 +7,7 @@ import { CommentComposer } from '@/components/comments/CommentComposer';
 import { CommentThread } from '@/components/comments/CommentThread';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { StatusView } from '@/components/common/StatusView';
+import { ListPlaceholder } from '@/components/lists/ListPlaceholder';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useOpenList, type CommentView } from '@/store';
@@ -15,7 +15,7 @@ import { useOpenList, type CommentView } from '@/store';
 export function CommentsScreen({ route, navigation }: RootScreenProps<'Comments'>): JSX.Element {
   const { t } = useTranslation();
   const { listId } = route.params;
-  const { list, status } = useOpenList(listId);
+  const { list, status, refetch } = useOpenList(listId);
   const listRef = useRef<FlashListRef<CommentView>>(null);
 
   if (status === 'unavailable') {
@@ -23,14 +23,10 @@ export function CommentsScreen({ route, navigation }: RootScreenProps<'Comments'
       <Screen>
         <ScreenHeader title={t('comments.title')} />
         <ThreadPlaceholder>
-          <StatusView
-            icon="eye-off"
-            title={t('tasks.list.unavailableTitle')}
-            message={t('tasks.list.unavailableMessage')}
-            action={{
-              label: t('tasks.list.unavailableAction'),
-              onPress: () => navigation.popToTop(),
-            }}
+          <ListPlaceholder
+            status={status}
+            onRetry={refetch}
+            onGoBack={() => navigation.popToTop()}
           />
         </ThreadPlaceholder>
       </Screen>

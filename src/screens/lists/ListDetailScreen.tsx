@@ -8,7 +8,6 @@ import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { useOpenSheet } from '@/components/common/sheetContext';
-import { ListLoadStatus } from '@/components/listDetail/ListLoadStatus';
 import { ListMenuSheet } from '@/components/listDetail/ListMenuSheet';
 import { ListOverview } from '@/components/listDetail/ListOverview';
 import { NoTasksView } from '@/components/listDetail/NoTasksView';
@@ -18,6 +17,7 @@ import { TaskList } from '@/components/listDetail/TaskList';
 import { TaskViewChips } from '@/components/listDetail/TaskViewChips';
 import { TaskViewSheet } from '@/components/listDetail/TaskViewSheet';
 import { FavoriteButton } from '@/components/lists/FavoriteButton';
+import { ListPlaceholder } from '@/components/lists/ListPlaceholder';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -65,7 +65,7 @@ export function ListDetailScreen({
       <Screen>
         <ScreenHeader />
         <ScrollView contentContainerClassName="p-4">
-          <ListLoadStatus status={status} onRetry={refetch} />
+          <ListPlaceholder status={status} onRetry={refetch} onGoBack={navigation.goBack} />
         </ScrollView>
       </Screen>
     );
@@ -126,7 +126,7 @@ export function ListDetailScreen({
               onClearFilter={() => setView({ ...view, filter: 'all' })}
             />
           ) : (
-            <ListLoadStatus status={status} onRetry={refetch} />
+            <ListPlaceholder status={status} onRetry={refetch} onGoBack={navigation.goBack} />
           )
         }
       />
