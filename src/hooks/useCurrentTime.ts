@@ -4,10 +4,10 @@ const REFRESH_INTERVAL_MS = 30_000;
 
 /** The time in epoch milliseconds, refreshed often enough for "2 min ago" labels. */
 export function useCurrentTime(): number {
-  const [currentTime, setCurrentTime] = useState(Date.now);
+  const [nowMs, setNowMs] = useState(Date.now);
   useEffect(() => {
-    const interval = setInterval(() => setCurrentTime(Date.now()), REFRESH_INTERVAL_MS);
+    const interval = setInterval(() => setNowMs(Date.now()), REFRESH_INTERVAL_MS);
     return () => clearInterval(interval);
   }, []);
-  return currentTime;
+  return nowMs;
 }

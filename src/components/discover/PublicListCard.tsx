@@ -24,7 +24,7 @@ interface CardProps {
 function Byline({ list: { owner, publishedAt, taskCount } }: CardProps): JSX.Element {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const currentTime = useCurrentTime();
+  const nowMs = useCurrentTime();
   return (
     <Pressable
       role="button"
@@ -39,7 +39,7 @@ function Byline({ list: { owner, publishedAt, taskCount } }: CardProps): JSX.Ele
         </AppText>
         <AppText variant="caption">
           {t('people.feedCard.byline', {
-            time: formatTimeAgo(publishedAt, currentTime),
+            time: formatTimeAgo(publishedAt, nowMs),
             count: taskCount,
           })}
         </AppText>

@@ -17,7 +17,7 @@ interface NotificationRowProps {
   /** The day under whose heading the row appears. */
   date: CalendarDate;
   today: CalendarDate;
-  currentTime: number;
+  nowMs: number;
   onPress: () => void;
 }
 
@@ -25,7 +25,7 @@ export function NotificationRow({
   group,
   date,
   today,
-  currentTime,
+  nowMs,
   onPress,
 }: NotificationRowProps): JSX.Element {
   const { t } = useTranslation();
@@ -33,7 +33,7 @@ export function NotificationRow({
   const { segments, details, text } = describeNotifications(group, today);
   const isUnread = getUnreadIds(group).length > 0;
   const time =
-    date === today ? formatTimeAgo(latest.createdAt, currentTime) : formatTime(latest.createdAt);
+    date === today ? formatTimeAgo(latest.createdAt, nowMs) : formatTime(latest.createdAt);
 
   // The avatar and the follow button are siblings of the row's pressable, for screen readers.
   return (

@@ -23,7 +23,7 @@ export function PendingChangeRow({ mutation, failureCount }: PendingChange): JSX
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const openSheet = useOpenSheet();
-  const currentTime = useCurrentTime();
+  const nowMs = useCurrentTime();
   const description = describeChange(mutation);
   const hasFailed = failureCount > 0;
 
@@ -51,7 +51,7 @@ export function PendingChangeRow({ mutation, failureCount }: PendingChange): JSX
         <AppText variant="caption" color={hasFailed ? 'danger' : 'secondary'}>
           {hasFailed
             ? t('sync.sheet.failed', { count: failureCount })
-            : formatTimeAgo(mutation.updatedAt, currentTime)}
+            : formatTimeAgo(mutation.updatedAt, nowMs)}
         </AppText>
         {hasFailed && (
           <View className="flex-row flex-wrap gap-2.5 pt-2">

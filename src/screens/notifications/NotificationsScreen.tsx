@@ -56,7 +56,7 @@ export function NotificationsScreen(): JSX.Element {
   const feed = useNotificationFeed();
   const unreadCount = useAppSelector(selectUnreadNotificationCount);
   const today = useAppSelector(selectToday);
-  const currentTime = useCurrentTime();
+  const nowMs = useCurrentTime();
   const openNotification = useOpenNotification();
   const [markRead] = useMarkNotificationsReadMutation();
   const rows = useMemo(() => feed.items && buildRows(feed.items), [feed.items]);
@@ -79,7 +79,7 @@ export function NotificationsScreen(): JSX.Element {
           group={row.group}
           date={row.date}
           today={today}
-          currentTime={currentTime}
+          nowMs={nowMs}
           onPress={() => openNotification(createNotificationLink(row.group))}
         />
       </CardRow>
