@@ -65,7 +65,7 @@ export function createBrowserServices(): Pick<
       deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
     },
     deviceNotifications: createBrowserNotifications(),
-    fileSharing: { shareJson: downloadJson },
+    fileSharing: { shareJson: downloadJson, deleteSharedFiles: async () => {} },
     textSharing: { shareText: async (text) => void (await setStringAsync(text)) },
   };
 }

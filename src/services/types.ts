@@ -58,6 +58,8 @@ export type DeviceNotifications = {
 
 export type FileSharing = {
   shareJson(fileName: string, content: unknown): Promise<void>;
+  /** Deletes the files that `shareJson` has left on the phone. */
+  deleteSharedFiles(): Promise<void>;
 };
 
 export type TextSharing = {

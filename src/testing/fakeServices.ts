@@ -70,7 +70,7 @@ export function createFakeServices() {
       setBadgeCount: async () => {},
       dismissAll: async () => {},
     },
-    fileSharing: { shareJson: async () => {} },
+    fileSharing: { shareJson: async () => {}, deleteSharedFiles: async () => {} },
     textSharing: { shareText: async () => {} },
     operatorLinks: { termsUrl: null, privacyUrl: null, contactUrl: null },
     createUuid: randomUUID,

@@ -127,6 +127,15 @@ describe('signOut', () => {
     expect(app.realtime.getHandlers()).toBeNull();
   });
 
+  it('deletes an exported file', () => {
+    const { store, services } = createTestStore();
+    const deleteSharedFiles = jest.spyOn(services.fileSharing, 'deleteSharedFiles');
+
+    store.dispatch(signOut());
+
+    expect(deleteSharedFiles).toHaveBeenCalled();
+  });
+
   it('revokes the session with its token', async () => {
     const app = createTestStore();
 

@@ -42,6 +42,7 @@ function endSession(keepsQueue: boolean): AppThunk {
       .catch(() => dispatch(noticeRaised({ type: 'storageFailed' })));
     void attempt(() => services.deviceNotifications.setBadgeCount(0));
     void attempt(() => services.deviceNotifications.dismissAll());
+    void attempt(() => services.fileSharing.deleteSharedFiles());
   };
 }
 
