@@ -5,12 +5,12 @@ from sqlalchemy import ColumnElement, Text, bindparam, func, select
 from duely.context import RequestContext
 from duely.discover.queries import IS_PUBLIC
 from duely.discover.schemas import FeedCardPage
-from duely.follows.models import FollowModel
+from duely.follows.queries import FOLLOWEE_IDS
 from duely.follows.service import require_user
 from duely.lists.models import ListModel
 from duely.lists.queries import SELECT_SUMMARIES, SELECT_TASKS
 from duely.paging import PageRequest, Paginator
-from duely.sql import CURRENT_USER_ID, label_fields, select_json_array
+from duely.sql import label_fields, select_json_array
 from duely.users.models import UserModel
 from duely.users.queries import build_user_json
 
@@ -34,7 +34,6 @@ def create_card_paginator(condition: ColumnElement[bool]) -> Paginator[FeedCardP
     )
 
 
-FOLLOWEE_IDS = select(FollowModel.followee_id).where(FollowModel.follower_id == CURRENT_USER_ID)
 MATCHING_LIST_IDS = select(
     func.search_public_list_ids(bindparam("query", type_=Text), MAX_SEARCH_RESULTS)
 )

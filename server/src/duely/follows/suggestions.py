@@ -21,6 +21,7 @@ from sqlalchemy.orm import aliased
 from duely.context import RequestContext
 from duely.discover.queries import PUBLIC_LIST_COUNT
 from duely.follows.models import FollowModel
+from duely.follows.queries import FOLLOWEE_IDS
 from duely.follows.schemas import Suggestion, SuggestionPage, SuggestionReason
 from duely.lists.models import MembershipModel
 from duely.sql import CURRENT_USER_ID, quote_literal
@@ -30,8 +31,6 @@ from duely.users.queries import get_person_columns
 SUGGESTION_COUNT = 20
 FOLLOWEE_SAMPLE_SIZE = 50
 LIST_SAMPLE_SIZE = 500
-
-FOLLOWEE_IDS = select(FollowModel.followee_id).where(FollowModel.follower_id == CURRENT_USER_ID)
 
 
 def select_candidates(

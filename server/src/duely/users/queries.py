@@ -12,7 +12,7 @@ from duely.users.models import UserModel
 IS_NOT_BLOCKED = UserModel.id.not_in(select(func.get_blocked_user_ids()))
 
 
-def check_follows(
+def build_follow_condition(
     follower_id: SQLColumnExpression[Any], followee_id: SQLColumnExpression[Any]
 ) -> SQLColumnExpression[bool]:
     follow = aliased(FollowModel)
@@ -33,8 +33,8 @@ def get_person_columns(
     user: type[UserModel] = UserModel, viewer_id: SQLColumnExpression[Any] = CURRENT_USER_ID
 ) -> list[Label[Any]]:
     return get_user_columns(user) + label_fields(
-        is_following=check_follows(viewer_id, user.id),
-        is_follower=check_follows(user.id, viewer_id),
+        is_following=build_follow_condition(viewer_id, user.id),
+        is_follower=build_follow_condition(user.id, viewer_id),
     )
 
 
