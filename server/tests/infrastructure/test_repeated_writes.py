@@ -30,8 +30,21 @@ WRITES = {
     "delete task": ("DELETE", "/tasks/$task_id", None),
     "tick tasks": ("PATCH", "/lists/$list_id/tasks", {"taskIds": ["$task_id"], "done": True}),
     "delete tasks": ("POST", "/lists/$list_id/task-deletions", {"taskIds": ["$task_id"]}),
+    "move task": ("PATCH", "/tasks/$task_id", {"afterTaskId": "$last_task_id"}),
+    "comment": ("POST", "/lists/$list_id/comments", {"id": "$new_id", "body": "Hi"}),
+    "react": ("PUT", "/lists/$list_id/reaction", {"value": 1}),
+    "follow": ("PUT", "/users/$jonas_id/follow", None),
 }
-TABLES = ("lists", "memberships", "favorites", "tasks", "notifications")
+TABLES = (
+    "lists",
+    "memberships",
+    "favorites",
+    "tasks",
+    "comments",
+    "reactions",
+    "follows",
+    "notifications",
+)
 BOOKKEEPING_COLUMNS = ["version", "updated_at", "field_timestamps"]
 KEY_HEADER = {"Idempotency-Key": "mutation-1"}
 
@@ -44,9 +57,11 @@ async def todo_list(maya, jonas):
 @pytest.fixture
 async def send_write(maya, jonas, priya, todo_list):
     task = await create_task(maya, todo_list, dueDate="2027-06-05")
+    last_task = await create_task(maya, todo_list)
     ids = {
         "list_id": todo_list["id"],
         "task_id": task["id"],
+        "last_task_id": last_task["id"],
         "jonas_id": jonas.id,
         "priya_id": priya.id,
         "new_id": generate_id(),
