@@ -14,8 +14,14 @@ export type ProfileForm = UseFormReturn<
   z.output<typeof profileSchema>
 >;
 
-/** The form of Profile Setup and Edit Profile. `onSaved` runs once the server has the profile. */
-export function useProfileForm(onSaved: () => void): { form: ProfileForm; submit: () => void } {
+interface ProfileFormControls {
+  form: ProfileForm;
+  /** `onSaved` runs once the server has the profile. */
+  saveProfile: (onSaved: () => void) => void;
+}
+
+/** The form of Profile Setup and Edit Profile. */
+export function useProfileForm(): ProfileFormControls {
   const user = useAppSelector(selectCurrentUser);
   const [updateProfile] = useUpdateProfileMutation();
   const form = useForm({
@@ -31,8 +37,11 @@ export function useProfileForm(onSaved: () => void): { form: ProfileForm; submit
     if (!displayName && !handle) showToast({ message: describeError(failure), tone: 'error' });
   }
 
-  const submit = form.handleSubmit((values) =>
-    updateProfile(values).unwrap().then(onSaved, showFailure),
-  );
-  return { form, submit: () => void submit() };
+  function saveProfile(onSaved: () => void): void {
+    const submitForm = form.handleSubmit((values) =>
+      updateProfile(values).unwrap().then(onSaved, showFailure),
+    );
+    void submitForm();
+  }
+  return { form, saveProfile };
 }

@@ -14,25 +14,34 @@ import type { RootScreenProps } from '@/navigation/routes';
 
 export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>): JSX.Element {
   const { t } = useTranslation();
-  const { form, submit } = useProfileForm(() => {
-    allowLeaving();
-    navigation.goBack();
-    showToast({ message: t('account.profile.saved'), tone: 'success' });
-  });
+  const { form, saveProfile } = useProfileForm();
   const { isDirty, isSubmitting } = form.formState;
-  const allowLeaving = useDiscardGuard(isDirty);
+  const allowRemoval = useDiscardGuard(isDirty);
+
+  function handleSubmit(): void {
+    saveProfile(() => {
+      allowRemoval();
+      navigation.goBack();
+      showToast({ message: t('account.profile.saved'), tone: 'success' });
+    });
+  }
 
   return (
     <Screen>
       <ScreenHeader
         title={t('account.profile.editTitle')}
         actions={
-          <Button label={t('common.save')} size="small" isLoading={isSubmitting} onPress={submit} />
+          <Button
+            label={t('common.save')}
+            size="small"
+            isLoading={isSubmitting}
+            onPress={handleSubmit}
+          />
         }
       />
       <FormScrollView>
         <AvatarPreview form={form} />
-        <ProfileFields form={form} onSubmit={submit} />
+        <ProfileFields form={form} onSubmit={handleSubmit} />
       </FormScrollView>
     </Screen>
   );

@@ -24,7 +24,11 @@ export function ProfileSetupScreen(): JSX.Element {
   const { height } = useWindowDimensions();
   const isTall = height >= MIN_HEIGHT_FOR_AVATAR;
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const { form, submit } = useProfileForm(() => void dispatch(requestNotificationPermission()));
+  const { form, saveProfile } = useProfileForm();
+
+  function handleSubmit(): void {
+    saveProfile(() => void dispatch(requestNotificationPermission()));
+  }
 
   return (
     <Screen backdrop={<WaveBackdrop />}>
@@ -49,12 +53,12 @@ export function ProfileSetupScreen(): JSX.Element {
               {t('account.profile.setupSubtitle')}
             </AppText>
           </View>
-          <ProfileFields form={form} onSubmit={submit} />
+          <ProfileFields form={form} onSubmit={handleSubmit} />
           <View className={isKeyboardVisible ? 'grow justify-start' : 'grow justify-end'}>
             <Button
               label={t('account.profile.continue')}
               isLoading={form.formState.isSubmitting}
-              onPress={submit}
+              onPress={handleSubmit}
             />
           </View>
         </View>
