@@ -14,7 +14,7 @@ from duely.serving import create_server
 
 
 def serve(settings: DevSettings) -> None:
-    configure_logging()
+    configure_logging(settings.log_level)
     print(f"Duely's development server: http://{settings.host}:{settings.port}", flush=True)
     create_server(create_dev_app(settings), settings).run()
 

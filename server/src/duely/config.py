@@ -5,6 +5,8 @@ from typing import Annotated, TypeVar
 from pydantic import Field, ValidationError, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
+from duely.logs import LogLevel
+
 DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?://")]
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
@@ -24,6 +26,7 @@ class Settings(DatabaseSettings):
     database_pool_size: int = Field(default=10, ge=1)
     host: str = "127.0.0.1"
     port: int = 8000
+    log_level: LogLevel = "info"
 
     @field_validator("google_client_ids", mode="before")
     @classmethod

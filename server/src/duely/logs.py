@@ -2,9 +2,12 @@
 
 import logging
 import traceback
+from typing import Literal
 
 import structlog
 from structlog.typing import ExcInfo
+
+LogLevel = Literal["info", "warning", "error"]
 
 
 def format_exception(exc_info: ExcInfo) -> str:
@@ -13,7 +16,7 @@ def format_exception(exc_info: ExcInfo) -> str:
     return "".join(traceback.format_tb(frames)) + f"{error_type.__module__}.{error_type.__name__}"
 
 
-def configure_logging() -> None:
+def configure_logging(level: LogLevel = "info") -> None:
     processors: list[structlog.typing.Processor] = [
         structlog.contextvars.merge_contextvars,
         structlog.processors.add_log_level,
@@ -22,7 +25,7 @@ def configure_logging() -> None:
     ]
     structlog.configure(
         processors=[*processors, structlog.processors.JSONRenderer()],
-        wrapper_class=structlog.make_filtering_bound_logger(logging.INFO),
+        wrapper_class=structlog.make_filtering_bound_logger(level),
         logger_factory=structlog.WriteLoggerFactory(),
         cache_logger_on_first_use=True,
     )

@@ -9,7 +9,7 @@ from duely.serving import create_server
 
 def main() -> None:
     settings = load_settings(Settings)
-    configure_logging()
+    configure_logging(settings.log_level)
     token_verifier = GoogleTokenVerifier(settings.google_client_ids, CertificateCache())
     create_server(create_app(settings, token_verifier), settings).run()
 

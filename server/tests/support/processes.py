@@ -161,6 +161,7 @@ class ServerProcess(ManagedProcess):
             "PORT": str(port),
             "DATABASE_URL": database_url,
             "DATABASE_POOL_SIZE": "5",
+            "LOG_LEVEL": "info",
             "REDIS_URL": redis_url,
             "RATE_LIMITS_ENABLED": str(rate_limits_enabled),
         }
