@@ -71,9 +71,9 @@ export const avatarGradients: readonly GradientColors[] = [
   ['#BE185D', '#9333EA'],
   ['#047857', '#0E7490'],
   ['#C2410C', '#BE123C'],
-  ['#A16207', '#C2410C'],
-  ['#4D7C0F', '#047857'],
-  ['#475569', '#4338CA'],
+  ['#7C3AED', '#C026D3'],
+  ['#0E7490', '#4F46E5'],
+  ['#DB2777', '#BE123C'],
 ];
 
 /** Solid fills that carry a white icon in both themes. */
