@@ -5,9 +5,7 @@ const { withNativeWind } = require('nativewind/metro');
 
 const repositoryRoot = path.resolve(__dirname, '..');
 const config = getDefaultConfig(__dirname);
-config.watchFolders = ['src', 'assets', 'node_modules'].map((name) =>
-  path.join(repositoryRoot, name),
-);
+config.watchFolders = ['src', 'node_modules'].map((name) => path.join(repositoryRoot, name));
 
 module.exports = withNativeWind(config, {
   input: path.join(repositoryRoot, 'src/theme/global.css'),
