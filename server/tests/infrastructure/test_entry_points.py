@@ -94,7 +94,9 @@ async def test_temporary_database_is_dropped_on_sigterm(tmp_path, database_url, 
 async def test_logs_are_json_with_request_ids_and_without_tokens_or_user_text(
     tmp_path, database_url, client
 ):
-    async with EntryPointProcess(tmp_path, "dev", DATABASE_URL=database_url) as server:
+    async with EntryPointProcess(
+        tmp_path, "dev", DATABASE_URL=database_url, LOG_LEVEL="info"
+    ) as server:
         user = await sign_in(server.client, "secret")
         await user.get("/users?query=secret")
         await user.get("/handles/secret")
