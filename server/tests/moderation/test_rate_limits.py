@@ -9,22 +9,23 @@ from tests.support.social import (
     send_message,
 )
 
-WRITES = {
+REQUESTS = {
     RateLimit.FOLLOW: lambda user, todo_list: user.put(f"/users/{todo_list['ownerId']}/follow"),
     RateLimit.COMMENT: post_comment,
     RateLimit.REACTION: react_to_list,
     RateLimit.REPORT: lambda user, todo_list: user.post(
         "/reports", json={"targetType": "list", "targetId": todo_list["id"], "reason": "spam"}
     ),
+    RateLimit.EXPORT: lambda user, _: user.get("/me/export"),
 }
 
 
-@pytest.mark.parametrize("limit", WRITES)
-async def test_write_past_the_rate_limit_is_refused(maya, jonas, rate_limits, limit):
+@pytest.mark.parametrize("limit", REQUESTS)
+async def test_request_past_the_rate_limit_is_refused(maya, jonas, rate_limits, limit):
     todo_list = await create_public_list(maya)
 
     *accepted, refused = [
-        await WRITES[limit](jonas, todo_list) for _ in range(RATES[limit].amount + 1)
+        await REQUESTS[limit](jonas, todo_list) for _ in range(RATES[limit].amount + 1)
     ]
 
     assert all(response.is_success for response in accepted)
