@@ -9,9 +9,9 @@ import {
   type ReactNode,
 } from 'react';
 import { Keyboard, View } from 'react-native';
-import Toast from 'react-native-toast-message';
 
 import { CloseSheetContext, OpenSheetContext } from './sheetContext';
+import { hideToast } from './toast';
 
 interface OpenedSheet {
   id: number;
@@ -32,7 +32,7 @@ export function SheetHost({ children }: { children: ReactNode }): JSX.Element {
     const id = nextSheetId.current++;
     Keyboard.dismiss();
     // An earlier toast would cover the sheet's main button.
-    Toast.hide();
+    hideToast();
     setSheets((current) => [...current, { id, element }]);
   }, []);
 

@@ -39,6 +39,10 @@ export function showToast(options: ToastOptions): void {
   });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 export function ToastAction({
   label,
   onPress,
@@ -47,7 +51,7 @@ export function ToastAction({
   onPress: () => void;
 }): JSX.Element {
   function handlePress(): void {
-    Toast.hide();
+    hideToast();
     onPress();
   }
 

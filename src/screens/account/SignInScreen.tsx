@@ -10,7 +10,7 @@ import { WaveBackdrop } from '@/components/account/WaveBackdrop';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
-import { showToast } from '@/components/common/toast';
+import { hideToast, showToast } from '@/components/common/toast';
 import { requestNotificationPermission, selectSessionStatus, signIn, useAppStore } from '@/store';
 
 const MIN_HEIGHT_FOR_ILLUSTRATION = 660;
@@ -23,6 +23,8 @@ export function SignInScreen(): JSX.Element {
   const [isSigningIn, setIsSigningIn] = useState(false);
 
   async function handleSignIn(): Promise<void> {
+    // A toast about the previous session would cover Profile Setup's button.
+    hideToast();
     setIsSigningIn(true);
     const outcome = await store.dispatch(signIn());
     setIsSigningIn(false);
