@@ -255,3 +255,13 @@ test('the owner deletes a list', async ({ openApp }) => {
   await expect(page.getByText('No lists yet — create your first')).toBeVisible();
   await expect.poll(async () => (await maya.api.get('/lists')).data.items).toEqual([]);
 });
+
+test("an assignee's avatar opens their profile", async ({ openApp }) => {
+  await createList(maya, { members: [jonas], tasks: [{ title: 'Pack', assigneeId: jonas.id }] });
+  const page = await openApp(maya);
+  await openList(page, TITLE);
+
+  await page.getByRole('button', { name: /Jonas Lind.*profile/ }).click();
+
+  await expect(page.getByRole('heading', { name: 'Jonas Lind' })).toBeVisible();
+});

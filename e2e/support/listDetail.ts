@@ -13,7 +13,7 @@ export function getCheckbox(page: Page, title: string): Locator {
 
 /** The part of a task's row that opens it; it follows the checkbox. */
 export function getTaskRow(page: Page, title: string): Locator {
-  return getCheckbox(page, title).locator('xpath=following-sibling::*');
+  return getCheckbox(page, title).locator('xpath=following-sibling::*[1]');
 }
 
 export function getAddField(page: Page): Locator {

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View, type AccessibilityActionInfo } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Avatar, type AvatarUser } from '@/components/common/Avatar';
+import type { AvatarUser } from '@/components/common/Avatar';
 import { Checkbox } from '@/components/common/Checkbox';
 import { Icon } from '@/components/common/Icon';
+import { AvatarButton } from '@/components/people/AvatarButton';
 import type { Task } from '@/services/api/types';
 import { isTaskOverdue } from '@/utils/taskView';
 
@@ -69,7 +70,10 @@ export const TaskRow = memo(function TaskRow({
         onAccessibilityAction={(event) =>
           onAccessibilityAction?.(task, event.nativeEvent.actionName)
         }
-        className="min-h-[52px] flex-1 flex-row items-center gap-2.5 py-2.5 pr-4 active:opacity-60"
+        className={clsx(
+          'min-h-[52px] flex-1 flex-row items-center gap-2.5 py-2.5 active:opacity-60',
+          assignee ? 'pr-0' : 'pr-4',
+        )}
       >
         <View className="flex-1 gap-0.5">
           <AppText
@@ -89,8 +93,12 @@ export const TaskRow = memo(function TaskRow({
           )}
         </View>
         {hasNotes && <Icon name="align-left" size={15} color="outline" />}
-        {assignee && <Avatar user={assignee} size={26} />}
       </Pressable>
+      {assignee && (
+        <View className="justify-center pl-2.5 pr-4">
+          <AvatarButton user={assignee} size={26} isDisabled={isDisabled} />
+        </View>
+      )}
     </View>
   );
 });
