@@ -1,3 +1,5 @@
+import gc
+
 import uvicorn
 from starlette.types import ASGIApp
 
@@ -25,4 +27,7 @@ def create_server(app: ASGIApp, settings: Settings) -> uvicorn.Server:
         timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
+    # Modules, schemas and statements live as long as the process. Scanning them would add about
+    # 80 ms to each full garbage collection, during which no request is served.
+    gc.freeze()
     return uvicorn.Server(config)
