@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { clsx } from 'clsx';
-import { useRef, useState, type JSX, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type JSX, type RefObject } from 'react';
 import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
 import { JumpToNewestButton } from './JumpToNewestButton';
@@ -18,10 +18,8 @@ const MAINTAIN_POSITION = {
 
 const CONTENT_STYLE = { paddingHorizontal: 16 };
 
-interface ThreadListProps<Item> extends Pick<
-  FlashListProps<Item>,
-  'renderItem' | 'keyExtractor' | 'getItemType'
-> {
+interface ThreadListProps<Item> extends Pick<FlashListProps<Item>, 'renderItem' | 'getItemType'> {
+  keyExtractor: (item: Item) => string;
   listRef: RefObject<FlashListRef<Item> | null>;
   /** Oldest first. */
   items: readonly Item[];
@@ -37,6 +35,7 @@ interface ThreadListProps<Item> extends Pick<
 export function ThreadList<Item>({
   listRef,
   items,
+  keyExtractor,
   incomingTimestamps,
   olderPage,
   ...listProps
@@ -46,15 +45,28 @@ export function ThreadList<Item>({
   const isScrolledUp = seenTimestamp !== null;
   const [hasContentAbove, setHasContentAbove] = useState(false);
   const previousOffset = useRef(0);
+  const newestKey = items.slice(-1).map(keyExtractor)[0];
+  // The key of the newest item when the list was last at its end.
+  const seenKey = useRef(newestKey);
+
+  function getSeenItemEndOffset(): number | undefined {
+    const list = listRef.current;
+    const index = items.findIndex((item) => keyExtractor(item) === seenKey.current);
+    if (!list || index === -1) return undefined;
+    const layout = list.getLayout(index);
+    return layout && list.getFirstItemOffset() + layout.y + layout.height;
+  }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    // The keyboard and arriving items also move the end away, so only upward movement counts.
-    if (distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD) {
+    const followOffset = contentOffset.y + layoutMeasurement.height * (1 + FOLLOW_THRESHOLD);
+    if (contentSize.height <= followOffset) {
+      seenKey.current = newestKey;
       setSeenTimestamp(null);
     } else if (!isScrolledUp && contentOffset.y < previousOffset.current) {
-      setSeenTimestamp(incomingTimestamps.at(-1) ?? '');
+      // The offset also decreases when a refetch drops the oldest items, but no row moves then.
+      const hasLeftSeenItem = (getSeenItemEndOffset() ?? contentSize.height) > followOffset;
+      if (hasLeftSeenItem) setSeenTimestamp(incomingTimestamps.at(-1) ?? '');
     }
     previousOffset.current = contentOffset.y;
     setHasContentAbove(contentOffset.y > 0);
@@ -64,10 +76,13 @@ export function ThreadList<Item>({
     listRef.current?.scrollToEnd({ animated: false });
   }
 
-  // The keyboard, a growing composer or a banner shrinks the list and would cover the newest item.
-  function handleLayout(): void {
+  function followNewestItem(): void {
     if (!isScrolledUp) scrollToNewest();
   }
+
+  // FlashList stops following when items arrive before its previous scroll has finished.
+  const handleNewestItemChange = useEffectEvent(followNewestItem);
+  useEffect(() => handleNewestItemChange(), [newestKey]);
 
   function handleStartReached(): void {
     if (olderPage.exists) olderPage.load();
@@ -76,11 +91,13 @@ export function ThreadList<Item>({
   return (
     <View
       className={clsx('flex-1 border-t', hasContentAbove ? 'border-border' : 'border-transparent')}
-      onLayout={handleLayout}
+      // The keyboard, a growing composer or a banner shrinks the list and covers the newest item.
+      onLayout={followNewestItem}
     >
       <FlashList
         ref={listRef}
         data={items}
+        keyExtractor={keyExtractor}
         contentContainerStyle={CONTENT_STYLE}
         maintainVisibleContentPosition={MAINTAIN_POSITION}
         keyboardShouldPersistTaps="handled"
