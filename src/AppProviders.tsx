@@ -1,5 +1,6 @@
 import type { JSX, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,6 +11,8 @@ import { ServicesContext } from '@/hooks/useServices';
 import { RecoveryScreen } from '@/screens/RecoveryScreen';
 import type { Services } from '@/services/types';
 import type { AppStore } from '@/store';
+import { darkColors, lightColors } from '@/theme/tokens';
+import { ColorsContext } from '@/theme/useColors';
 
 interface AppProvidersProps {
   services: Services;
@@ -18,16 +21,19 @@ interface AppProvidersProps {
 }
 
 export function AppProviders({ services, store, children }: AppProvidersProps): JSX.Element {
+  const colors = useColorScheme() === 'dark' ? darkColors : lightColors;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ServicesContext value={services}>
             <Provider store={store}>
-              <ErrorBoundary FallbackComponent={RecoveryScreen}>
-                {children}
-                <ToastHost />
-              </ErrorBoundary>
+              <ColorsContext value={colors}>
+                <ErrorBoundary FallbackComponent={RecoveryScreen}>
+                  {children}
+                  <ToastHost />
+                </ErrorBoundary>
+              </ColorsContext>
             </Provider>
           </ServicesContext>
         </KeyboardProvider>

@@ -1,8 +1,11 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 
-import { darkColors, lightColors, type Colors } from './tokens';
+import { lightColors, type Colors } from './tokens';
+
+/** A context, so that every text and icon does not subscribe to the system's appearance itself. */
+export const ColorsContext = createContext<Colors>(lightColors);
 
 /** The current theme's colours, for props that take no class name. */
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? darkColors : lightColors;
+  return useContext(ColorsContext);
 }
