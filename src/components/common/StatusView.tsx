@@ -1,5 +1,6 @@
+import { clsx } from 'clsx';
 import type { JSX } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { gradients, shadows } from '@/theme/tokens';
 
@@ -7,6 +8,9 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { GradientFill } from './GradientFill';
 import { Icon, type IconName } from './Icon';
+
+/** On a shorter screen, the full illustration would push the action under a floating button. */
+const MIN_HEIGHT_FOR_FULL_SIZE = 640;
 
 interface StatusViewProps {
   icon: IconName;
@@ -17,9 +21,15 @@ interface StatusViewProps {
 
 /** Stands in for content that is empty, failed to load or is no longer available. */
 export function StatusView({ icon, title, message, action }: StatusViewProps): JSX.Element {
+  const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_SIZE;
   return (
-    <View className="items-center px-4 py-8">
-      <View className="mb-5 h-[132px] w-[132px] items-center justify-center rounded-full bg-primary-tint">
+    <View className={clsx('items-center px-4', isCompact ? 'py-2' : 'py-8')}>
+      <View
+        className={clsx(
+          'items-center justify-center rounded-full bg-primary-tint',
+          isCompact ? 'mb-3 h-[104px] w-[104px]' : 'mb-5 h-[132px] w-[132px]',
+        )}
+      >
         <View
           className="h-[68px] w-[68px] items-center justify-center overflow-hidden rounded-[22px]"
           style={[shadows.brand, { transform: [{ rotate: '-6deg' }] }]}
